@@ -1,0 +1,112 @@
+import { toTimestamp } from "./dates";
+import { compareAttempts } from "./inspectionSchedule";
+
+const STATUS_DISPLAYS = {
+  draft: { label: "Draft", icon: "create", tone: "neutral" },
+  refused: { label: "Not booked", icon: "alert-circle", tone: "danger" },
+  unsent: { label: "Not sent yet", icon: "cloud-upload", tone: "warning" },
+  requested: { label: "Requested", icon: "time", tone: "neutral" },
+  scheduled: { label: "Scheduled", icon: "calendar", tone: "info" },
+  in_progress: { label: "In progress", icon: "construct", tone: "info" },
+  cancelled: { label: "Cancelled", icon: "ban", tone: "neutral" },
+  cancel: { label: "Cancelling", icon: "hourglass", tone: "warning" },
+  reschedule: { label: "Rescheduling", icon: "hourglass", tone: "warning" },
+};
+
+const RESULT_DISPLAYS = {
+  pass: { label: "Passed", icon: "checkmark-circle", tone: "success" },
+  partial: { label: "Partial", icon: "remove-circle", tone: "warning" },
+  fail: { label: "Failed", icon: "close-circle", tone: "danger" },
+  none: { label: "No result", icon: "help-circle", tone: "neutral" },
+};
+
+const OPEN_STATUSES = ["requested", "scheduled", "in_progress"];
+
+export function isOpen(inspection) {
+  return OPEN_STATUSES.includes(inspection.status);
+}
+
+/** True for a request that the agency is not known to have. */
+export function isUnsent(inspection) {
+  return inspection.status === "requested" && inspection.syncState === "pending";
+}
+
+export function isRefused(inspection) {
+  return inspection.status === "draft" && inspection.syncState === "error";
+}
+
+/** True for a form that was saved but never submitted. */
+export function isDraft(inspection) {
+  return inspection.status === "draft" && !isRefused(inspection);
+}
+
+/** True for a completed visit that has to be repeated. */
+export function needsReinspection(inspection) {
+  return inspection.status === "completed" && ["fail", "partial"].includes(inspection.result);
+}
+
+/** Returns {label, icon, tone} for a result: pass, partial, fail or none. */
+export function getResultDisplay(result) {
+  return RESULT_DISPLAYS[result] ?? RESULT_DISPLAYS.none;
+}
+
+/** Returns {label, icon, tone}; icon is an Ionicons name and tone a theme tone. */
+export function getStatusDisplay(inspection) {
+  if (inspection.status === "completed") return getResultDisplay(inspection.result);
+  if (isRefused(inspection)) return STATUS_DISPLAYS.refused;
+  if (isUnsent(inspection)) return STATUS_DISPLAYS.unsent;
+  return STATUS_DISPLAYS[inspection.pendingAction ?? inspection.status];
+}
+
+function getAvailability(inspection, isPermitted, deadlineAt, now) {
+  const isChangeable =
+    ["requested", "scheduled"].includes(inspection.status) &&
+    !isUnsent(inspection) &&
+    !inspection.pendingAction;
+  if (!isChangeable) return { state: "inapplicable", deadlineAt: null };
+  if (deadlineAt && now >= toTimestamp(deadlineAt)) return { state: "closed", deadlineAt };
+  if (!isPermitted) return { state: "forbidden", deadlineAt: null };
+  return { state: "allowed", deadlineAt };
+}
+
+/**
+ * Returns {state, deadlineAt}. state is "allowed", "closed" (the deadline has passed), "forbidden"
+ * (the agency does not offer it online) or "inapplicable" (there is no booking to change).
+ */
+export function getCancelAvailability(inspection, now) {
+  return getAvailability(inspection, inspection.isCancellable, inspection.cancelDeadlineAt, now);
+}
+
+/** Returns {state, deadlineAt}, with the states of getCancelAvailability. */
+export function getRescheduleAvailability(inspection, now) {
+  const { isReschedulable, rescheduleDeadlineAt } = inspection;
+  return getAvailability(inspection, isReschedulable, rescheduleDeadlineAt, now);
+}
+
+/** Returns the requested or scheduled inspection that blocks another request of its type. */
+export function findOpenRequest(inspections, permitId, type) {
+  return inspections.find(
+    (inspection) =>
+      inspection.permitId === permitId &&
+      inspection.type === type &&
+      ["requested", "scheduled"].includes(inspection.status),
+  );
+}
+
+/** Returns the completed inspections that have a result, oldest first. */
+export function listResults(inspections) {
+  return inspections
+    .filter(({ status, result }) => status === "completed" && result !== "none")
+    .sort(compareAttempts);
+}
+
+/** Returns, newest first, the last failure of each permit and type that has not passed since. */
+export function getUnresolvedFailures(inspections) {
+  const failuresByKey = new Map();
+  for (const inspection of listResults(inspections)) {
+    const key = `${inspection.permitId}:${inspection.type}`;
+    if (inspection.result === "fail") failuresByKey.set(key, inspection);
+    if (inspection.result === "pass") failuresByKey.delete(key);
+  }
+  return [...failuresByKey.values()].sort(compareAttempts).reverse();
+}
