@@ -1,9 +1,12 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
 import PagerView from "react-native-pager-view";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { backgroundSync } from "./backgroundSync";
 import { calendar } from "./calendar";
 import { confirmAction } from "./confirmAction";
 import { createPortableServices } from "./createPortableServices";
-import { backgroundSync } from "./backgroundSync";
 import { photos } from "./photos";
 import { createPushGateway } from "./PushGateway";
 import { sharing } from "./sharing";
@@ -38,6 +41,7 @@ import { tokenStorage } from "./tokenStorage";
  * @property {import("react").ComponentType<{lat: number, lng: number, style: object}> | null} MapView
  *   A static map with one marker; null in a build that has no Google Maps key.
  * @property {typeof PagerView} PagerView
+ * @property {typeof SafeAreaProvider} SafeAreaProvider
  */
 
 /**
@@ -53,11 +57,16 @@ import { tokenStorage } from "./tokenStorage";
  *   "getFirstAsync" | "prepareAsync" | "withTransactionAsync" | "closeAsync">} SqliteDatabase
  */
 
+/** The native map crashes when it is mounted without a key. */
+function hasMapsKey() {
+  return Constants.expoConfig.extra.hasMapsKey[Platform.OS];
+}
+
 /**
- * @param {{apiUrl: string, isMapEnabled: boolean}} config
+ * @param {{apiUrl: string}} config
  * @returns {Services}
  */
-export function createServices({ apiUrl, isMapEnabled }) {
+export function createServices({ apiUrl }) {
   return {
     ...createPortableServices({ apiUrl }),
     tokenStorage,
@@ -67,7 +76,8 @@ export function createServices({ apiUrl, isMapEnabled }) {
     calendar,
     sharing,
     confirmAction,
-    MapView: isMapEnabled ? SiteMap : null,
+    MapView: hasMapsKey() ? SiteMap : null,
     PagerView,
+    SafeAreaProvider,
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import PagerView from "react-native-pager-view";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { createFakePushGateway } from "../../dev/gateways/createFakePushGateway";
 import { createExternalApps } from "../../gateways/externalApps";
@@ -60,6 +61,7 @@ export function createFakeServices({ now = DEFAULT_NOW, isOnline = true, ...over
     confirmAction: jest.fn(async () => true),
     MapView: FakeMapView,
     PagerView,
+    SafeAreaProvider,
     ...overrides,
   };
 }
