@@ -1,0 +1,72 @@
+import { ActivityIndicator } from "react-native";
+
+import { createThemedStyles, DISABLED_STYLE, useTheme } from "../../styles";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+const CONTENT_COLORS = {
+  primary: "onFill",
+  secondary: "primary",
+  danger: "danger",
+  link: "primary",
+  dangerLink: "danger",
+};
+
+/**
+ * variant is "primary" (filled, a screen's main action), "secondary" or "danger" (outlined), or
+ * "link" or "dangerLink" (text only). isLoading shows a spinner and ignores presses.
+ */
+export default function Button({
+  label,
+  icon,
+  variant = "primary",
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+  ...touchableProps
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = CONTENT_COLORS[variant];
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      style={[styles.button, styles[variant], isDisabled && DISABLED_STYLE, style]}
+      {...touchableProps}
+    >
+      {isLoading && <ActivityIndicator color={colors[color]} />}
+      {!isLoading && icon && <Icon name={icon} size={18} color={color} />}
+      <AppText
+        variant={variant === "primary" ? "heading" : "label"}
+        color={color}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => {
+  const outline = { paddingHorizontal: spacing.md, borderWidth: 1, backgroundColor: colors.card };
+
+  return {
+    button: {
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: 6,
+      paddingVertical: spacing.sm,
+      borderRadius: radius.card,
+    },
+    primary: { minHeight: 52, paddingHorizontal: spacing.xl, backgroundColor: colors.primaryFill },
+    secondary: { ...outline, borderColor: colors.primaryBorder },
+    danger: { ...outline, borderColor: colors.dangerBorder },
+    label: { flexShrink: 1, textAlign: "center" },
+  };
+});

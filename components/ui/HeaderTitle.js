@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+
+import { MAX_BAR_FONT_SCALE } from "../../styles";
+import AppText from "./AppText";
+
+export default function HeaderTitle({ title, subtitle, variant }) {
+  return (
+    <View style={styles.titles}>
+      <AppText
+        variant={variant}
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1, gap: 1 },
+});
