@@ -1,0 +1,25 @@
+import { combineReducers } from "@reduxjs/toolkit";
+
+import { entitiesReducer } from "./slices/entities";
+import { lookupsReducer } from "./slices/lookups";
+import { networkReducer } from "./slices/network";
+import { sessionEnded, sessionReducer } from "./slices/session";
+import { syncReducer } from "./slices/sync";
+import { unsentReducer } from "./slices/unsent";
+
+const combinedReducer = combineReducers({
+  entities: entitiesReducer,
+  lookups: lookupsReducer,
+  network: networkReducer,
+  session: sessionReducer,
+  sync: syncReducer,
+  unsent: unsentReducer,
+});
+
+/** Combines the slices, and resets all of the user's data when the session ends. */
+export function rootReducer(state, action) {
+  if (sessionEnded.match(action)) {
+    return combinedReducer({ network: { ...state.network, isServerReachable: true } }, action);
+  }
+  return combinedReducer(state, action);
+}

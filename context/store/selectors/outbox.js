@@ -1,0 +1,37 @@
+import { OUTBOX_KINDS } from "../outboxKinds";
+import { createStableSelector } from "./memoize";
+
+export const selectOutboxItems = (state) => state.unsent.outbox;
+export const selectDrafts = (state) => state.unsent.drafts;
+
+/** Returns a selector of the outbox items whose kind is one of `kinds`, in sending order. */
+export function createOutboxSelector(...kinds) {
+  return createStableSelector([selectOutboxItems], (items) =>
+    items.filter((item) => kinds.includes(item.kind)),
+  );
+}
+
+/** Returns `{ requestCount, messageCount, editCount, draftCount, totalCount }`. */
+export function countUnsent(items, drafts) {
+  const countKinds = (...kinds) => items.filter((item) => kinds.includes(item.kind)).length;
+  const requestCount = countKinds(OUTBOX_KINDS.inspectionRequest);
+  const messageCount = countKinds(OUTBOX_KINDS.message);
+  const editCount = countKinds(OUTBOX_KINDS.correction, OUTBOX_KINDS.nickname);
+  const draftCount = drafts.length;
+  const totalCount = requestCount + messageCount + editCount + draftCount;
+  return { requestCount, messageCount, editCount, draftCount, totalCount };
+}
+
+/** Counts everything that signing out would lose; see countUnsent. */
+export const selectUnsentCounts = createStableSelector(
+  [selectOutboxItems, selectDrafts],
+  countUnsent,
+);
+
+/** Counts what will be sent without the user's help; see countUnsent. `draftCount` is 0. */
+export const selectOutboxCounts = createStableSelector([selectOutboxItems], (items) =>
+  countUnsent(
+    items.filter((item) => item.status !== "refused"),
+    [],
+  ),
+);
