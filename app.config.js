@@ -34,6 +34,7 @@ module.exports = {
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/adaptive-icon.png",
       backgroundColor: BRAND_GREEN,
     },
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
@@ -50,7 +51,7 @@ module.exports = {
         image: "./assets/images/splash-icon.png",
         imageWidth: 120,
         backgroundColor: "#FFFFFF",
-        dark: { image: "./assets/images/splash-icon.png", backgroundColor: "#111827" },
+        dark: { image: "./assets/images/splash-icon.png", backgroundColor: "#1A212C" },
       },
     ],
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: BRAND_GREEN }],

@@ -45,8 +45,13 @@ function scheduleNotification({ id, title, body, data }, trigger) {
   });
 }
 
+/** Android reports the status "denied" before the first prompt too, so canAskAgain decides. */
 async function getPermission() {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) {
+    return "granted";
+  }
+  return canAskAgain ? "undetermined" : "denied";
 }
 
 async function register() {
@@ -57,9 +62,9 @@ async function register() {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const permission = await Notifications.getPermissionsAsync();
-  if (permission.granted || !permission.canAskAgain) {
-    return permission.granted;
+  const permission = await getPermission();
+  if (permission !== "undetermined") {
+    return permission === "granted";
   }
   return (await Notifications.requestPermissionsAsync()).granted;
 }
