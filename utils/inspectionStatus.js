@@ -6,8 +6,8 @@ const STATUS_DISPLAYS = {
   refused: { label: "Not booked", icon: "alert-circle", tone: "danger" },
   unsent: { label: "Not sent yet", icon: "cloud-upload", tone: "warning" },
   requested: { label: "Requested", icon: "time", tone: "neutral" },
-  scheduled: { label: "Scheduled", icon: "calendar", tone: "info" },
-  in_progress: { label: "In progress", icon: "construct", tone: "info" },
+  scheduled: { label: "Scheduled", icon: "calendar", tone: "primary" },
+  in_progress: { label: "In progress", icon: "construct", tone: "primary" },
   cancelled: { label: "Cancelled", icon: "ban", tone: "neutral" },
   cancel: { label: "Cancelling", icon: "hourglass", tone: "warning" },
   reschedule: { label: "Rescheduling", icon: "hourglass", tone: "warning" },
@@ -43,6 +43,11 @@ export function isDraft(inspection) {
 /** True for a completed visit that has to be repeated. */
 export function needsReinspection(inspection) {
   return inspection.status === "completed" && ["fail", "partial"].includes(inspection.result);
+}
+
+/** Returns the inspection's type. A draft can have several types, or none yet. */
+export function getInspectionTitle({ status, type, types }) {
+  return (status === "draft" && types?.join(", ")) || type || "Inspection request";
 }
 
 /** Returns {label, icon, tone} for a result: pass, partial, fail or none. */

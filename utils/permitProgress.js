@@ -6,12 +6,12 @@ import { isOpen, listResults } from "./inspectionStatus";
 const EXPIRY_THRESHOLDS = [
   { thresholdDays: 7, tone: "danger" },
   { thresholdDays: 14, tone: "warning" },
-  { thresholdDays: 30, tone: "info" },
+  { thresholdDays: 30, tone: "primary" },
 ];
 
 const PERMIT_STATUS_DISPLAYS = {
-  issued: { label: "Issued", icon: "document-text", tone: "info" },
-  active: { label: "Active", icon: "construct", tone: "info" },
+  issued: { label: "Issued", icon: "document-text", tone: "primary" },
+  active: { label: "Active", icon: "construct", tone: "primary" },
   pending: { label: "Pending", icon: "time", tone: "neutral" },
   on_hold: { label: "On hold", icon: "pause-circle", tone: "warning" },
   expired: { label: "Expired", icon: "alert-circle", tone: "danger" },

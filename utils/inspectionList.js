@@ -1,0 +1,118 @@
+/** Filters and sections of the Inspections tab. An entry is the result of createListEntry. */
+import { addDays, formatDateAs, formatShortDate, getDayDifference, getLocalDate } from "./dates";
+import { getOverdueTimestamp } from "./inspectionGroups";
+import { getAttemptTimestamp, getInspectionDate, getVisitBounds } from "./inspectionSchedule";
+import { isDraft, isOpen, isRefused } from "./inspectionStatus";
+
+const UPCOMING_SECTION_TITLES = {
+  refused: "Not booked",
+  overdue: "Waiting for a result",
+  today: "Today",
+  tomorrow: "Tomorrow",
+  later: "Later",
+  undated: "No date yet",
+  drafts: "Drafts",
+};
+
+/** Each preset spans dayCount days on both sides of today, so it suits either list. */
+export const DATE_PRESETS = [
+  { value: "today", dayCount: 0, upcomingLabel: "Today", pastLabel: "Today" },
+  { value: "week", dayCount: 7, upcomingLabel: "Next 7 days", pastLabel: "Last 7 days" },
+  { value: "month", dayCount: 30, upcomingLabel: "Next 30 days", pastLabel: "Last 30 days" },
+];
+
+/** Returns a list row with the values that sorting and filtering need, computed once. */
+export function createListEntry({ inspection, permit, project, agency }) {
+  const visitBounds = isOpen(inspection) ? getVisitBounds(inspection, agency) : null;
+  return {
+    key: inspection.id,
+    inspection,
+    permit,
+    project,
+    agency,
+    date: getInspectionDate(inspection, agency),
+    sortTimestamp: visitBounds?.startAt ?? getAttemptTimestamp(inspection),
+    overdueTimestamp: getOverdueTimestamp(inspection, agency),
+  };
+}
+
+/** Returns the current date of each agency, by agency id. */
+export function getTodayByAgencyId(agencies, now) {
+  return Object.fromEntries(agencies.map(({ id, timezone }) => [id, getLocalDate(now, timezone)]));
+}
+
+function getDateBounds(dateRange, today) {
+  const preset = DATE_PRESETS.find(({ value }) => value === dateRange.preset);
+  return preset
+    ? { startDate: addDays(today, -preset.dayCount), endDate: addDays(today, preset.dayCount) }
+    : dateRange;
+}
+
+/** Returns the label of dateRange, which is null, {preset} or {startDate, endDate}. */
+export function getDateRangeLabel(dateRange, isUpcoming) {
+  if (!dateRange) return "Any date";
+  const preset = DATE_PRESETS.find(({ value }) => value === dateRange.preset);
+  if (preset) return isUpcoming ? preset.upcomingLabel : preset.pastLabel;
+  const dates = new Set([dateRange.startDate, dateRange.endDate]);
+  return [...dates].map((date) => formatShortDate(date)).join(" – ");
+}
+
+/** Returns the entries that match agencyId and dateRange. A null filter matches all. */
+export function filterEntries(entries, { agencyId, dateRange }, todayByAgencyId) {
+  const agencyEntries = agencyId ? entries.filter(({ agency }) => agency.id === agencyId) : entries;
+  if (!dateRange) return agencyEntries;
+
+  const boundsByAgencyId = new Map(
+    Object.entries(todayByAgencyId).map(([id, today]) => [id, getDateBounds(dateRange, today)]),
+  );
+  return agencyEntries.filter(({ agency, date }) => {
+    const { startDate, endDate } = boundsByAgencyId.get(agency.id);
+    return date !== null && date >= startDate && date <= endDate;
+  });
+}
+
+function createHeaderRow(title) {
+  return { key: `header:${title}`, title };
+}
+
+function getUpcomingSection({ inspection, date, overdueTimestamp }, today, now) {
+  if (isRefused(inspection)) return "refused";
+  if (isDraft(inspection)) return "drafts";
+  if (!date) return "undated";
+  if (overdueTimestamp !== null && now > overdueTimestamp) return "overdue";
+  const daysAhead = getDayDifference(today, date);
+  if (daysAhead < 0) return "refused";
+  return ["today", "tomorrow"][daysAhead] ?? "later";
+}
+
+/** Returns header rows ({key, title}) and entries for open inspections and drafts. */
+export function listUpcomingRows(entries, todayByAgencyId, now) {
+  const sections = entries.map((entry) =>
+    getUpcomingSection(entry, todayByAgencyId[entry.agency.id], now),
+  );
+  return Object.entries(UPCOMING_SECTION_TITLES).flatMap(([section, title]) => {
+    const sectionEntries = entries.filter((_, index) => sections[index] === section);
+    return sectionEntries.length > 0 ? [createHeaderRow(title), ...sectionEntries] : [];
+  });
+}
+
+function getPastSectionTitle(date, today) {
+  if (!date) return "No date";
+  return date === today ? "Today" : formatDateAs(date, "MMMM YYYY");
+}
+
+/** Returns header rows and entries, by month, for entries that are sorted newest first. */
+export function listPastRows(entries, todayByAgencyId) {
+  const entriesBySection = new Map();
+  for (const entry of entries) {
+    const isToday = entry.date === todayByAgencyId[entry.agency.id];
+    const section = isToday ? "today" : entry.date?.slice(0, 7);
+    if (!entriesBySection.has(section)) entriesBySection.set(section, []);
+    entriesBySection.get(section).push(entry);
+  }
+  return [...entriesBySection.values()].flatMap((sectionEntries) => {
+    const [{ date, agency }] = sectionEntries;
+    const title = getPastSectionTitle(date, todayByAgencyId[agency.id]);
+    return [createHeaderRow(title), ...sectionEntries];
+  });
+}
