@@ -1,0 +1,111 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+from typing import Annotated, Any, Literal
+
+from cryptography.fernet import Fernet
+from flask import current_app
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    NonNegativeInt,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+
+class ConfigurationError(SystemExit):
+    """A setting is missing or invalid. Ends the process with the message and no traceback."""
+
+
+def split_commas(value: Any) -> Any:
+    if isinstance(value, str):
+        return [part.strip() for part in value.split(",") if part.strip()]
+    return value
+
+
+BaseUrl = Annotated[str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda u: u.rstrip("/"))]
+CommaList = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_pool_size: PositiveInt = 10
+    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    redis_key_prefix: str = "greentag"
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+
+    secret_key: SecretStr
+    # Fernet keys for agency tokens. The first encrypts; all decrypt.
+    agency_token_keys: CommaList = Field(min_length=1, repr=False)
+
+    public_url: BaseUrl
+    # URLs, or whole schemes such as "exp://", that an agency sign-in may return to.
+    app_return_urls: CommaList = ["greentag://"]
+    cors_origins: CommaList = []
+    trusted_proxy_count: NonNegativeInt = 0
+
+    user_rate_limit: str = "600 per minute"
+    sign_in_ip_rate_limit: str = "60 per hour"
+    sign_in_codes_per_hour: PositiveInt = 5
+
+    accela_auth_url: BaseUrl
+    accela_api_url: BaseUrl
+    accela_client_id: str
+    accela_client_secret: SecretStr
+    accela_timeout_seconds: PositiveFloat = 10
+
+    mail_server: str
+    mail_port: PositiveInt = 587
+    mail_use_tls: bool = True
+    mail_username: str | None = None
+    mail_password: SecretStr | None = None
+    mail_default_sender: str
+
+    attachments_directory: Path
+
+    nominatim_url: BaseUrl | None = None
+    osrm_url: BaseUrl | None = None
+
+    @field_validator("secret_key")
+    @classmethod
+    def validate_secret_strength(cls, secret: SecretStr) -> SecretStr:
+        value = secret.get_secret_value()
+        if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS:
+            raise ValueError(
+                f"must be at least {MIN_SECRET_LENGTH} random characters (openssl rand -hex 32)"
+            )
+        return secret
+
+    @field_validator("agency_token_keys")
+    @classmethod
+    def validate_fernet_keys(cls, keys: list[str]) -> list[str]:
+        for key in keys:
+            Fernet(key)
+            if len(set(key)) < MIN_SECRET_DISTINCT_CHARACTERS:
+                raise ValueError("each key must be random (openssl rand -base64 32)")
+        return keys
+
+
+def load_settings(overrides: dict[str, Any]) -> Settings:
+    """Return the settings from the environment, with overrides taking precedence."""
+    try:
+        return Settings(**overrides)
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise ConfigurationError("Invalid configuration. " + "; ".join(problems)) from None
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

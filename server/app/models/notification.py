@@ -1,0 +1,26 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped
+
+from app.models.base import Base, UuidPrimaryKey, create_foreign_key
+
+NotificationKind = Literal[
+    "result", "scheduled", "moved", "cancelled", "refused", "message", "link_expired"
+]
+NotificationCategory = Literal["results", "schedules", "messages", "problems"]
+
+
+class Notification(UuidPrimaryKey, Base):
+    __tablename__ = "notifications"
+
+    user_id: Mapped[UUID] = create_foreign_key("users.id")
+    kind: Mapped[NotificationKind]
+    category: Mapped[NotificationCategory]
+    title: Mapped[str]
+    body: Mapped[str]
+    inspection_id: Mapped[UUID | None] = create_foreign_key("inspections.id", ondelete="SET NULL")
+    thread_id: Mapped[UUID | None] = create_foreign_key("threads.id", ondelete="SET NULL")
+    agency_id: Mapped[str | None] = create_foreign_key("agencies.id", index=False)
+    created_at: Mapped[datetime]

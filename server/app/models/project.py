@@ -1,0 +1,106 @@
+from datetime import date, datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from app.models.agency import Agency, AgencyLink
+from app.models.base import SERVER_ONLY, Base, JsonObject, UuidPrimaryKey, create_foreign_key
+
+PermitStatus = Literal["issued", "active", "expired", "finaled", "pending", "on_hold", "closed"]
+ContactRole = Literal["inspector", "contractor"]
+
+
+class Project(UuidPrimaryKey, Base):
+    """The permits of one parent record, or else of one address. Its id grants no access."""
+
+    __tablename__ = "projects"
+    __table_args__ = (UniqueConstraint("agency_id", "external_id"),)
+
+    agency_id: Mapped[str] = create_foreign_key("agencies.id", index=False)
+    # The grouping key: a parent record id or a normalized address.
+    external_id: Mapped[str]
+    has_parent_record: Mapped[bool] = mapped_column(default=False)
+    address: Mapped[str | None]
+    city: Mapped[str | None]
+    state: Mapped[str | None]
+    postal_code: Mapped[str | None]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+
+    agency: Mapped[Agency] = relationship()
+
+
+class ProjectNickname(Base):
+    __tablename__ = "project_nicknames"
+
+    user_id: Mapped[UUID] = create_foreign_key("users.id", primary_key=True, index=False)
+    project_id: Mapped[UUID] = create_foreign_key("projects.id", primary_key=True)
+    nickname: Mapped[str]
+
+
+class Permit(UuidPrimaryKey, Base):
+    __tablename__ = "permits"
+    __table_args__ = (UniqueConstraint("agency_id", "external_id"),)
+
+    project_id: Mapped[UUID] = create_foreign_key("projects.id")
+    agency_id: Mapped[str] = create_foreign_key("agencies.id", index=False)
+    external_id: Mapped[str]
+    number: Mapped[str]
+    type: Mapped[str]
+    description: Mapped[str | None]
+    status: Mapped[PermitStatus]
+    raw_status: Mapped[str | None]
+    allowed_inspection_types: Mapped[list[str]] = mapped_column(default=list)
+    required_inspection_types: Mapped[list[str]] = mapped_column(default=list)
+    # The agency's ids, permissions and cutoffs of each inspection type.
+    inspection_types: Mapped[list[JsonObject]] = mapped_column(default=list, info=SERVER_ONLY)
+    # [{"name", "message", "isBlocking"}]
+    holds: Mapped[list[JsonObject]] = mapped_column(default=list)
+    estimated_expiry_date: Mapped[date | None]
+    # None until the first poll, which notifies nobody.
+    last_polled_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
+    next_poll_at: Mapped[datetime | None] = mapped_column(index=True, info=SERVER_ONLY)
+
+    project: Mapped[Project] = relationship()
+    agency: Mapped[Agency] = relationship()
+
+
+class PermitAccess(Base):
+    """The agency lists this permit among the user's records."""
+
+    __tablename__ = "permit_accesses"
+
+    user_id: Mapped[UUID] = create_foreign_key("users.id", primary_key=True, index=False)
+    permit_id: Mapped[UUID] = create_foreign_key("permits.id", primary_key=True)
+    link_id: Mapped[UUID] = create_foreign_key("agency_links.id")
+
+    permit: Mapped[Permit] = relationship()
+    link: Mapped[AgencyLink] = relationship()
+
+
+class Contact(UuidPrimaryKey, Base):
+    __tablename__ = "contacts"
+    __table_args__ = (UniqueConstraint("project_id", "role", "external_id"),)
+
+    project_id: Mapped[UUID] = create_foreign_key("projects.id", index=False)
+    role: Mapped[ContactRole]
+    # Identifies the person within the project and role.
+    external_id: Mapped[str]
+    user_id: Mapped[UUID | None] = create_foreign_key("users.id")
+    name: Mapped[str]
+    phone: Mapped[str | None]
+    company: Mapped[str | None]
+
+
+class PermitContact(Base):
+    """Users with access to the permit see the contact."""
+
+    __tablename__ = "permit_contacts"
+
+    permit_id: Mapped[UUID] = create_foreign_key("permits.id", primary_key=True, index=False)
+    contact_id: Mapped[UUID] = create_foreign_key("contacts.id", primary_key=True)
+
+    permit: Mapped[Permit] = relationship()
+    contact: Mapped[Contact] = relationship()

@@ -1,0 +1,50 @@
+"""Describes a kind of entity that phones cache: who sees which row, and in what form."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from marshmallow import Schema
+from sqlalchemy import Label, Select, SQLColumnExpression, Subquery, Uuid, cast, false, null
+
+from app.models.agency import AgencyLink
+
+# An expired link keeps its cache and receives no new data.
+IS_LINK_FROZEN = AgencyLink.status != "active"
+
+
+@dataclass(frozen=True, eq=False)
+class Collection:
+    name: str
+    model: type[Any]
+    schema: type[Schema]
+    # One row for each user and entity that the user may see; see label_viewer_columns.
+    viewers: Subquery
+    # Takes the viewer's id and selects the schema's fields from model; see label_fields.
+    select_rows: Callable[[UUID], Select[Any]]
+
+
+def label_viewer_columns(
+    user_id: SQLColumnExpression[Any],
+    entity_id: SQLColumnExpression[Any],
+    project_id: SQLColumnExpression[Any] | None = None,
+    is_frozen: SQLColumnExpression[bool] | None = None,
+) -> list[Label[Any]]:
+    """Return the columns of Collection.viewers. Changes are not sent while is_frozen is true."""
+    return [
+        user_id.label("user_id"),
+        entity_id.label("entity_id"),
+        (cast(null(), Uuid) if project_id is None else project_id).label("project_id"),
+        (false() if is_frozen is None else is_frozen).label("is_frozen"),
+    ]
+
+
+def label_fields(
+    schema: type[Schema], model: type[Any], **expressions: SQLColumnExpression[Any]
+) -> list[Label[Any]]:
+    """Return a column for each field of schema: the given expression, else model's attribute."""
+    return [
+        (expressions[name] if name in expressions else getattr(model, name)).label(field.data_key)
+        for name, field in schema().fields.items()
+    ]

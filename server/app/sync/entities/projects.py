@@ -1,0 +1,75 @@
+"""A user sees a project through their own permits in it, and its status derives from those."""
+
+from typing import Any, Literal
+from uuid import UUID
+
+from marshmallow import fields
+from sqlalchemy import Select, case, func, literal, select
+
+from app.api import CamelCaseSchema
+from app.models.project import Permit, PermitAccess, Project, ProjectNickname
+from app.sync.collection import IS_LINK_FROZEN, Collection, label_fields, label_viewer_columns
+from app.sync.fields import NULLABLE, REQUIRED, create_enum_field
+
+ProjectStatus = Literal["open", "on_hold", "finaled", "closed"]
+UNFINISHED_PERMIT_STATUSES = ("issued", "active", "pending")
+
+
+class ProjectSchema(CamelCaseSchema):
+    id = fields.UUID(**REQUIRED)
+    agency_id = fields.String(**REQUIRED)
+    external_id = fields.String(**REQUIRED)
+    address = fields.String(**NULLABLE)
+    city = fields.String(**NULLABLE)
+    state = fields.String(**NULLABLE)
+    postal_code = fields.String(**NULLABLE)
+    lat = fields.Float(**NULLABLE)
+    lng = fields.Float(**NULLABLE)
+    status = create_enum_field(ProjectStatus)
+    user_id = fields.UUID(**REQUIRED)
+    nickname = fields.String(**NULLABLE)
+
+
+def select_projects(user_id: UUID) -> Select[Any]:
+    status = (
+        select(
+            case(
+                (func.bool_or(Permit.status == "on_hold"), "on_hold"),
+                (func.bool_or(Permit.status.in_(UNFINISHED_PERMIT_STATUSES)), "open"),
+                (func.bool_or(Permit.status == "finaled"), "finaled"),
+                else_="closed",
+            )
+        )
+        .select_from(PermitAccess)
+        .join(PermitAccess.permit)
+        .where(Permit.project_id == Project.id, PermitAccess.user_id == user_id)
+    )
+    nickname = select(ProjectNickname.nickname).where(
+        ProjectNickname.project_id == Project.id, ProjectNickname.user_id == user_id
+    )
+    return select(
+        *label_fields(
+            ProjectSchema,
+            Project,
+            status=status.scalar_subquery(),
+            user_id=literal(user_id),
+            nickname=nickname.scalar_subquery(),
+        )
+    )
+
+
+PROJECTS = Collection(
+    name="projects",
+    model=Project,
+    schema=ProjectSchema,
+    viewers=select(
+        *label_viewer_columns(
+            PermitAccess.user_id, Permit.project_id, Permit.project_id, IS_LINK_FROZEN
+        )
+    )
+    .select_from(PermitAccess)
+    .join(PermitAccess.permit)
+    .join(PermitAccess.link)
+    .subquery(),
+    select_rows=select_projects,
+)

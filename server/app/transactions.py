@@ -1,0 +1,55 @@
+"""Commits, and the side effects that must wait for them."""
+
+import logging
+from collections.abc import Callable
+from functools import partial
+from typing import Any
+from uuid import UUID
+
+from celery import Task
+from sqlalchemy import event
+from sqlalchemy.orm import Session, SessionTransaction
+
+from app.extensions import db, socketio
+from app.sync.change_log import write_change_log
+
+logger = logging.getLogger(__name__)
+
+CALLBACKS_KEY = "after_commit_callbacks"
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Run callback after the next commit(). A rollback discards it; its failure is only logged."""
+    db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+
+
+def enqueue_after_commit(task: Task, *args: Any, countdown: float | None = None) -> None:
+    """Enqueue task after the next commit(). It is dropped if Redis is down, so beat must resume."""
+    run_after_commit(partial(task.apply_async, args, countdown=countdown))
+
+
+def commit() -> None:
+    """Commit the session together with its change log entries, then run the side effects."""
+    db.session.flush()
+    changed_user_ids = write_change_log()
+    callbacks = db.session.info.pop(CALLBACKS_KEY, [])
+    db.session.commit()
+
+    if changed_user_ids:
+        rooms = [get_user_room(user_id) for user_id in changed_user_ids]
+        callbacks.insert(0, partial(socketio.emit, "changed", to=rooms))
+    for callback in callbacks:
+        try:
+            callback()
+        except Exception:
+            logger.exception("Side effect failed after commit")
+
+
+@event.listens_for(Session, "after_transaction_end")
+def discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(CALLBACKS_KEY, None)
