@@ -1,0 +1,1 @@
+"""The JSON API through which tests and scripts play the agency and inject faults."""
