@@ -65,6 +65,20 @@ class Settings(BaseSettings):
     accela_client_secret: SecretStr
     accela_timeout_seconds: PositiveFloat = 10
 
+    # Seconds between reads of a record's inspections, by how active the record is.
+    poll_inspection_day_seconds: PositiveFloat = 60
+    poll_open_seconds: PositiveFloat = 300
+    poll_idle_seconds: PositiveFloat = 3600
+    poll_finished_seconds: PositiveFloat = 86400
+    # Seconds between reads of a link's record list, a record's holds, and its types and relations.
+    poll_link_seconds: PositiveFloat = 900
+    poll_holds_seconds: PositiveFloat = 14400
+    poll_details_seconds: PositiveFloat = 86400
+    # Seconds until a read that failed, or whose worker died, is repeated.
+    poll_retry_seconds: PositiveFloat = 60
+    # Keep it below the workers' concurrency, so that a slow agency cannot occupy them all.
+    poll_concurrency_per_agency: PositiveInt = 2
+
     mail_server: str
     mail_port: PositiveInt = 587
     mail_use_tls: bool = True

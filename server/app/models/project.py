@@ -11,6 +11,10 @@ from app.models.base import SERVER_ONLY, Base, JsonObject, UuidPrimaryKey, creat
 PermitStatus = Literal["issued", "active", "expired", "finaled", "pending", "on_hold", "closed"]
 ContactRole = Literal["inspector", "contractor"]
 
+BOOKABLE_PERMIT_STATUSES = ("issued", "active")
+UNFINISHED_PERMIT_STATUSES = (*BOOKABLE_PERMIT_STATUSES, "pending")
+FINISHED_PERMIT_STATUSES = ("finaled", "closed", "expired")
+
 
 class Project(UuidPrimaryKey, Base):
     """The permits of one parent record, or else of one address. Its id grants no access."""
@@ -61,7 +65,20 @@ class Permit(UuidPrimaryKey, Base):
     estimated_expiry_date: Mapped[date | None]
     # None until the first poll, which notifies nobody.
     last_polled_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
+    # None while no active link can read the record.
     next_poll_at: Mapped[datetime | None] = mapped_column(index=True, info=SERVER_ONLY)
+    # When each slow-changing part of the record was last read. None makes it due.
+    holds_read_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
+    types_read_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
+    relations_read_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
+
+    issued_date: Mapped[date | None] = mapped_column(info=SERVER_ONLY)
+    # The key of the project that the record's own relations and address select.
+    grouping_key: Mapped[str | None] = mapped_column(info=SERVER_ONLY)
+    parent_external_id: Mapped[str | None] = mapped_column(index=True, info=SERVER_ONLY)
+    has_child_records: Mapped[bool] = mapped_column(default=False, info=SERVER_ONLY)
+    # The record's people, as RecordContact objects. Contact rows derive from them.
+    record_contacts: Mapped[list[JsonObject]] = mapped_column(default=list, info=SERVER_ONLY)
 
     project: Mapped[Project] = relationship()
     agency: Mapped[Agency] = relationship()

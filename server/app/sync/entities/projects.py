@@ -7,12 +7,17 @@ from marshmallow import fields
 from sqlalchemy import Select, case, func, literal, select
 
 from app.api import CamelCaseSchema
-from app.models.project import Permit, PermitAccess, Project, ProjectNickname
+from app.models.project import (
+    UNFINISHED_PERMIT_STATUSES,
+    Permit,
+    PermitAccess,
+    Project,
+    ProjectNickname,
+)
 from app.sync.collection import IS_LINK_FROZEN, Collection, label_fields, label_viewer_columns
 from app.sync.fields import NULLABLE, REQUIRED, create_enum_field
 
 ProjectStatus = Literal["open", "on_hold", "finaled", "closed"]
-UNFINISHED_PERMIT_STATUSES = ("issued", "active", "pending")
 
 
 class ProjectSchema(CamelCaseSchema):
@@ -31,11 +36,14 @@ class ProjectSchema(CamelCaseSchema):
 
 
 def select_projects(user_id: UUID) -> Select[Any]:
+    is_unfinished = Permit.status.in_(UNFINISHED_PERMIT_STATUSES)
+    has_blocking_hold = Permit.holds.contains([{"isBlocking": True}])
+    is_held = (Permit.status == "on_hold") | (is_unfinished & has_blocking_hold)
     status = (
         select(
             case(
-                (func.bool_or(Permit.status == "on_hold"), "on_hold"),
-                (func.bool_or(Permit.status.in_(UNFINISHED_PERMIT_STATUSES)), "open"),
+                (func.bool_or(is_held), "on_hold"),
+                (func.bool_or(is_unfinished), "open"),
                 (func.bool_or(Permit.status == "finaled"), "finaled"),
                 else_="closed",
             )
