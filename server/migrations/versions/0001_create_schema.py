@@ -61,6 +61,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
     )
     op.create_table(
+        "agency_backoffs",
+        sa.Column("agency_id", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("paused_until", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agency_id"],
+            ["agencies.id"],
+            name=op.f("fk_agency_backoffs_agency_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("agency_id", name=op.f("pk_agency_backoffs")),
+    )
+    op.create_table(
         "agency_links",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -242,6 +255,14 @@ def upgrade() -> None:
         sa.Column("estimated_expiry_date", sa.Date(), nullable=True),
         sa.Column("last_polled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("holds_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("types_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("relations_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("issued_date", sa.Date(), nullable=True),
+        sa.Column("grouping_key", sa.Text(), nullable=True),
+        sa.Column("parent_external_id", sa.Text(), nullable=True),
+        sa.Column("has_child_records", sa.Boolean(), nullable=False),
+        sa.Column("record_contacts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["agency_id"], ["agencies.id"], name=op.f("fk_permits_agency_id"), ondelete="CASCADE"
         ),
@@ -254,6 +275,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_permits_next_poll_at"), "permits", ["next_poll_at"], unique=False)
+    op.create_index(
+        op.f("ix_permits_parent_external_id"), "permits", ["parent_external_id"], unique=False
+    )
     op.create_index(op.f("ix_permits_project_id"), "permits", ["project_id"], unique=False)
     op.create_table(
         "project_nicknames",
@@ -545,6 +569,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_project_nicknames_project_id"), table_name="project_nicknames")
     op.drop_table("project_nicknames")
     op.drop_index(op.f("ix_permits_project_id"), table_name="permits")
+    op.drop_index(op.f("ix_permits_parent_external_id"), table_name="permits")
     op.drop_index(op.f("ix_permits_next_poll_at"), table_name="permits")
     op.drop_table("permits")
     op.drop_index(op.f("ix_contacts_user_id"), table_name="contacts")
@@ -565,6 +590,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_agency_links_next_refresh_at"), table_name="agency_links")
     op.drop_index(op.f("ix_agency_links_agency_id"), table_name="agency_links")
     op.drop_table("agency_links")
+    op.drop_table("agency_backoffs")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
