@@ -426,6 +426,7 @@ def upgrade() -> None:
         sa.Column("first_contact_id", sa.Uuid(), nullable=False),
         sa.Column("second_contact_id", sa.Uuid(), nullable=False),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("tag", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["first_contact_id"],
             ["contacts.id"],
@@ -468,6 +469,7 @@ def upgrade() -> None:
         sa.Column("state", sa.Text(), nullable=False),
         sa.Column("failure_reason", sa.Text(), nullable=True),
         sa.Column("read_by", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["sender_id"], ["contacts.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"
         ),
@@ -475,9 +477,51 @@ def upgrade() -> None:
             ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "thread_id", "external_id", name=op.f("uq_messages_thread_id_external_id")
+        ),
     )
     op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
-    op.create_index(op.f("ix_messages_thread_id"), "messages", ["thread_id"], unique=False)
+    op.create_index(
+        "ix_messages_sending",
+        "messages",
+        ["thread_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'sending'"),
+    )
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_attachments_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_attachments_thread_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["contacts.id"],
+            name=op.f("fk_attachments_uploader_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
+    op.create_index(op.f("ix_attachments_thread_id"), "attachments", ["thread_id"], unique=False)
+    op.create_index(
+        op.f("ix_attachments_uploader_id"), "attachments", ["uploader_id"], unique=False
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -489,7 +533,10 @@ def upgrade() -> None:
         sa.Column("inspection_id", sa.Uuid(), nullable=True),
         sa.Column("thread_id", sa.Uuid(), nullable=True),
         sa.Column("agency_id", sa.Text(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tone", sa.Text(), nullable=False),
+        sa.Column("mail_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["agency_id"],
             ["agencies.id"],
@@ -503,6 +550,12 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_notifications_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
             ["thread_id"],
             ["threads.id"],
             name=op.f("fk_notifications_thread_id"),
@@ -514,44 +567,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_notifications_inspection_id"), "notifications", ["inspection_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_mail_due_at"), "notifications", ["mail_due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_message_id"), "notifications", ["message_id"], unique=False
     )
     op.create_index(
         op.f("ix_notifications_thread_id"), "notifications", ["thread_id"], unique=False
     )
     op.create_index(op.f("ix_notifications_user_id"), "notifications", ["user_id"], unique=False)
-    op.create_table(
-        "attachments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("thread_id", sa.Uuid(), nullable=False),
-        sa.Column("message_id", sa.Uuid(), nullable=True),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column("width", sa.Integer(), nullable=False),
-        sa.Column("height", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["message_id"],
-            ["messages.id"],
-            name=op.f("fk_attachments_message_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["thread_id"], ["threads.id"], name=op.f("fk_attachments_thread_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
-    )
-    op.create_index(op.f("ix_attachments_message_id"), "attachments", ["message_id"], unique=False)
-    op.create_index(op.f("ix_attachments_thread_id"), "attachments", ["thread_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_thread_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_message_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_mail_due_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_inspection_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_attachments_uploader_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_thread_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_message_id"), table_name="attachments")
     op.drop_table("attachments")
-    op.drop_index(op.f("ix_notifications_user_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_thread_id"), table_name="notifications")
-    op.drop_index(op.f("ix_notifications_inspection_id"), table_name="notifications")
-    op.drop_table("notifications")
-    op.drop_index(op.f("ix_messages_thread_id"), table_name="messages")
+    op.drop_index(
+        "ix_messages_sending", table_name="messages", postgresql_where=sa.text("state = 'sending'")
+    )
     op.drop_index(op.f("ix_messages_sender_id"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_threads_second_contact_id"), table_name="threads")
