@@ -2,14 +2,15 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
-from app.models.base import Base, UuidPrimaryKey, create_foreign_key
+from app.models.base import SERVER_ONLY, Base, UuidPrimaryKey, create_foreign_key
 
 NotificationKind = Literal[
     "result", "scheduled", "moved", "cancelled", "refused", "message", "link_expired"
 ]
 NotificationCategory = Literal["results", "schedules", "messages", "problems"]
+NotificationTone = Literal["primary", "success", "warning", "danger"]
 
 
 class Notification(UuidPrimaryKey, Base):
@@ -23,4 +24,9 @@ class Notification(UuidPrimaryKey, Base):
     inspection_id: Mapped[UUID | None] = create_foreign_key("inspections.id", ondelete="SET NULL")
     thread_id: Mapped[UUID | None] = create_foreign_key("threads.id", ondelete="SET NULL")
     agency_id: Mapped[str | None] = create_foreign_key("agencies.id", index=False)
-    created_at: Mapped[datetime]
+    message_id: Mapped[UUID | None] = create_foreign_key("messages.id")
+    created_at: Mapped[datetime] = mapped_column(index=True)
+    # Selects the color of the mail's heading.
+    tone: Mapped[NotificationTone] = mapped_column(default="primary")
+    # None once the mail is sent or no longer needed.
+    mail_due_at: Mapped[datetime | None] = mapped_column(index=True, info=SERVER_ONLY)

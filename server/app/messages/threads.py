@@ -1,0 +1,63 @@
+"""Creates threads ahead of their first message, so that a phone can write that one offline."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Text, and_, case, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from app.extensions import db
+from app.models.agency import Agency
+from app.models.message import Thread
+from app.models.project import Contact, Permit, PermitAccess, PermitContact
+from app.sql import match_any
+from app.sync.tracking import record_changes
+
+
+def ensure_threads(project_ids: Iterable[UUID]) -> None:
+    """Create the missing threads of project_ids. Call it last before commit()."""
+    project_ids = sorted(set(project_ids))
+    if not project_ids:
+        return
+    lock_project_threads(project_ids)
+
+    own, other = aliased(Contact), aliased(Contact)
+    is_inspector = other.role == "inspector"
+    pairs = (
+        select(
+            Permit.project_id,
+            case((is_inspector, Permit.id)).label("permit_id"),
+            own.id.label("first_contact_id"),
+            other.id.label("second_contact_id"),
+        )
+        .distinct()
+        .select_from(Permit)
+        .join(Permit.agency)
+        .join(PermitAccess, PermitAccess.permit_id == Permit.id)
+        .join(own, and_(own.project_id == Permit.project_id, own.user_id == PermitAccess.user_id))
+        .join(PermitContact, PermitContact.permit_id == Permit.id)
+        .join(other, other.id == PermitContact.contact_id)
+        .where(
+            match_any(Permit.project_id, project_ids),
+            or_(
+                and_(is_inspector, Agency.is_messaging_enabled),
+                and_(other.user_id != own.user_id, own.id < other.id),
+            ),
+        )
+        .subquery()
+    )
+    statement = (
+        insert(Thread)
+        .from_select(["id", *pairs.c.keys()], select(func.gen_random_uuid(), pairs))
+        .on_conflict_do_nothing()
+        .returning(Thread.id)
+    )
+    record_changes(Thread, db.session.scalars(statement))
+
+
+def lock_project_threads(sorted_project_ids: list[UUID]) -> None:
+    """Lock until the commit: of two users who join at once, the second must see the first."""
+    names = literal([f"threads:{project_id}" for project_id in sorted_project_ids], ARRAY(Text))
+    name = func.unnest(names).column_valued()
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))

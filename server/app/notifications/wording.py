@@ -1,0 +1,137 @@
+"""The text of notifications. All functions are pure."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+
+from app.models.inspection import Inspection, InspectionResult
+from app.models.message import Message
+from app.models.notification import NotificationKind, NotificationTone
+from app.models.project import Permit, Project
+
+MAX_EXCERPT_LENGTH = 300
+SEPARATOR = " · "
+
+RESULT_HEADINGS: dict[InspectionResult, tuple[str, NotificationTone]] = {
+    "pass": ("Passed", "success"),
+    "partial": ("Partial", "warning"),
+    "fail": ("Failed", "danger"),
+    "none": ("Completed", "primary"),
+}
+NO_REASON = "The agency gave no reason."
+REFUSAL_EXPLANATIONS = {
+    "date_too_soon": "The date was too close by the time the request could be sent.",
+    "date_cutoff_passed": "The booking cutoff passed before the request could be sent.",
+    "date_too_far": "The date is too far ahead.",
+    "date_closed": "The agency is closed on that date.",
+    "date_unavailable": "The agency has no openings on that date.",
+    "duplicate_request": "This inspection is already requested on the permit.",
+    "permit_not_bookable": "The permit isn’t open for inspections.",
+    "type_not_allowed": "The permit doesn’t allow this type of inspection.",
+    "link_expired": "Your link to the agency expired before the request could be sent.",
+}
+
+
+@dataclass(frozen=True)
+class Wording:
+    """What happened. build_title and build_body add the job."""
+
+    heading: str
+    detail: str
+    tone: NotificationTone = "primary"
+
+
+def build_title(
+    wording: Wording, project: Project, permit: Permit | None, nickname: str | None
+) -> str:
+    job_name = nickname or project.address or (permit.number if permit else project.agency.name)
+    return f"{wording.heading}{SEPARATOR}{job_name}"
+
+
+def build_body(
+    wording: Wording, project: Project, permit: Permit | None, nickname: str | None
+) -> str:
+    if permit is None:
+        return wording.detail
+    job_details = [nickname and project.address, f"Permit {permit.number}", project.agency.name]
+    return "\n".join(filter(None, [wording.detail, SEPARATOR.join(filter(None, job_details))]))
+
+
+def truncate_text(text: str) -> str:
+    if len(text) <= MAX_EXCERPT_LENGTH:
+        return text
+    return text[: MAX_EXCERPT_LENGTH - 1].rstrip() + "…"
+
+
+def format_count(count: int, noun: str) -> str:
+    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
+
+
+def format_date(day: date) -> str:
+    return f"{day:%a, %b} {day.day}"
+
+
+def format_time(instant: datetime) -> str:
+    return f"{instant.hour % 12 or 12}:{instant:%M} {'AM' if instant.hour < 12 else 'PM'}"
+
+
+def format_booking_time(inspection: Inspection) -> str | None:
+    """Return the date in the agency's time zone, with a clock time only if the agency gave one."""
+    if inspection.scheduled_at is None:
+        return format_date(inspection.preferred_date) if inspection.preferred_date else None
+    zone = inspection.permit.agency.zone
+    start = inspection.scheduled_at.astimezone(zone)
+    if not inspection.has_scheduled_time:
+        return format_date(start)
+    if inspection.scheduled_end_at and inspection.scheduled_end_at > start:
+        end = inspection.scheduled_end_at.astimezone(zone)
+        return f"{format_date(start)}, {format_time(start)} to {format_time(end)}"
+    return f"{format_date(start)} at {format_time(start)}"
+
+
+def describe_inspection_event(inspection: Inspection, kind: NotificationKind) -> Wording:
+    if kind == "result":
+        return describe_result(inspection)
+    booking_time = format_booking_time(inspection)
+    if kind in ("scheduled", "moved"):
+        inspector = f" with {inspection.inspector_name}" if inspection.inspector_name else ""
+        detail = f"{'Now' if kind == 'moved' else 'On'} {booking_time}{inspector}."
+        return Wording(f"{kind.capitalize()}: {inspection.type}", detail if booking_time else "")
+
+    subject = f"{inspection.type} on {booking_time}" if booking_time else inspection.type
+    if kind == "cancelled":
+        is_declined = any(entry["event"] == "declined" for entry in inspection.timeline[-1:])
+        heading = f"{'Declined' if is_declined else 'Cancelled'}: {subject}"
+        return Wording(heading, inspection.cancellation_reason or NO_REASON, "warning")
+    explanation = REFUSAL_EXPLANATIONS.get(inspection.refusal_code or "", NO_REASON)
+    return Wording(f"Not booked: {subject}", inspection.refusal_reason or explanation, "danger")
+
+
+def describe_result(inspection: Inspection) -> Wording:
+    label, tone = RESULT_HEADINGS[inspection.result]
+    lines = []
+    if any(entry["event"] == "corrected" for entry in inspection.timeline[-1:]):
+        lines.append("The agency corrected this result.")
+    if inspection.raw_status and inspection.raw_status.casefold() not in label.casefold():
+        lines.append(f"Recorded as “{inspection.raw_status}”.")
+    if inspection.failed_items:
+        lines.append(f"{format_count(len(inspection.failed_items), 'item')} to correct.")
+    if inspection.result_comments:
+        lines.append(truncate_text(inspection.result_comments))
+    return Wording(f"{label}: {inspection.type}", " ".join(lines), tone)
+
+
+def describe_change_refusal(inspection: Inspection, action: str, reason: str | None) -> Wording:
+    heading = f"{'Not cancelled' if action == 'cancel' else 'Not moved'}: {inspection.type}"
+    return Wording(heading, f"Your booking stands. {reason or NO_REASON}", "danger")
+
+
+def describe_message(message: Message) -> Wording:
+    photo_count = len(message.attachments)
+    photos = f"Sent {format_count(photo_count, 'photo')}." if photo_count else ""
+    detail = "\n".join(filter(None, [truncate_text(message.body), photos]))
+    return Wording(message.sender.name, detail)
+
+
+def describe_message_failure(message: Message) -> Wording:
+    heading = f"Not sent: message to {message.thread.second_contact.name}"
+    return Wording(heading, message.failure_reason or NO_REASON, "danger")
