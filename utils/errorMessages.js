@@ -36,8 +36,6 @@ const MESSAGES = {
   invalid_status: "This inspection has changed, so that’s no longer possible.",
   cancel_cutoff_passed: "It’s too late to cancel in the app. Call the agency.",
   reschedule_cutoff_passed: "It’s too late to reschedule in the app. Call the agency.",
-  cancel_offline: "You’re offline, so this inspection wasn’t cancelled. Try again with signal.",
-  reschedule_offline: "You’re offline, so this inspection wasn’t moved. Try again with signal.",
 
   messaging_disabled: "This agency doesn’t take messages in the app. Call them instead.",
   invalid_image: "That photo couldn’t be read. Try another one.",

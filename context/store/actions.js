@@ -1,8 +1,8 @@
 import { createAction } from "@reduxjs/toolkit";
 
 /**
- * The user's database was read. Payload: `{ entities, drafts, outbox, lookups, lastSyncedAt,
- * isComplete }`; `entities` maps a collection to its rows, which are a subset until `isComplete`.
+ * The user's database was read. Payload: `{ entities, localRecords, lastSyncedAt, isComplete }`;
+ * `entities` maps a collection to its rows, which are a subset until `isComplete`.
  */
 export const cacheLoaded = createAction("cache/loaded");
 

@@ -17,6 +17,7 @@
 
 export const OUTBOX_KINDS = {
   inspectionRequest: "inspectionRequest",
+  inspectionDiscard: "inspectionDiscard",
   correction: "correction",
   message: "message",
   readMark: "readMark",

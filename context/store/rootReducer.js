@@ -1,19 +1,17 @@
 import { combineReducers } from "@reduxjs/toolkit";
 
 import { entitiesReducer } from "./slices/entities";
-import { lookupsReducer } from "./slices/lookups";
+import { localReducer } from "./slices/local";
 import { networkReducer } from "./slices/network";
 import { sessionEnded, sessionReducer } from "./slices/session";
 import { syncReducer } from "./slices/sync";
-import { unsentReducer } from "./slices/unsent";
 
 const combinedReducer = combineReducers({
   entities: entitiesReducer,
-  lookups: lookupsReducer,
+  local: localReducer,
   network: networkReducer,
   session: sessionReducer,
   sync: syncReducer,
-  unsent: unsentReducer,
 });
 
 /** Combines the slices, and resets all of the user's data when the session ends. */

@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { listRows } from "../entityTable";
-import { LOOKUP_KEYS } from "../slices/lookups";
+import { LOOKUP_IDS, selectLookup } from "../lookups";
 import { indexBy } from "./memoize";
 
 /** The linked agencies, by name. */
@@ -27,4 +27,4 @@ export const selectIsImportingAgency = (state) =>
   );
 
 /** Every agency that can be linked, or undefined until loadSupportedAgencies first succeeds. */
-export const selectSupportedAgencies = (state) => state.lookups[LOOKUP_KEYS.supportedAgencies];
+export const selectSupportedAgencies = (state) => selectLookup(state, LOOKUP_IDS.supportedAgencies);

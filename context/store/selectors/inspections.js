@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { OUTBOX_KINDS } from "../outboxKinds";
-import { LOOKUP_KEYS } from "../slices/lookups";
+import { LOOKUP_IDS, selectLookup } from "../lookups";
 import { EMPTY_LIST } from "./memoize";
 import { createOutboxSelector, selectDrafts } from "./outbox";
 import { selectPermit } from "./projects";
@@ -9,6 +9,7 @@ import { overlayInspections } from "./unsentEdits";
 
 const selectInspectionItems = createOutboxSelector(
   OUTBOX_KINDS.inspectionRequest,
+  OUTBOX_KINDS.inspectionDiscard,
   OUTBOX_KINDS.correction,
 );
 
@@ -40,4 +41,4 @@ export function selectInspection(state, inspectionId) {
 
 /** The cached `{ dates, fetchedAt }` (`dates` is null without a calendar), or undefined. */
 export const selectAvailableDates = (state, permitId, type) =>
-  state.lookups[LOOKUP_KEYS.getAvailableDatesKey(permitId, type)];
+  selectLookup(state, LOOKUP_IDS.getAvailableDatesId(permitId, type));

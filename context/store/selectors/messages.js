@@ -2,7 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { OUTBOX_KINDS } from "../outboxKinds";
 import { createStableSelector, EMPTY_LIST, memoizeByReference } from "./memoize";
-import { createOutboxSelector } from "./outbox";
+import { createOutboxSelector, selectMessageDrafts } from "./outbox";
 import {
   createProjectChildrenSelector,
   selectContactsById,
@@ -35,8 +35,8 @@ const selectSyncedMessagesByThreadId = createSelector(
 
 /**
  * Each thread's messages, oldest first, followed by those in the outbox. A thread without any has
- * no key. An outbox message has `isQueued: true`, an `errorCode` once `failed`, and the local `uri`
- * on each attachment. Unsent read marks are applied to `readBy`.
+ * no key. An outbox message has `isQueued: true`, an `errorCode` once `failed`, and `photos`: those
+ * of its `attachments` that are local files. Unsent read marks are applied to `readBy`.
  */
 export const selectMessagesByThreadId = createSelector(
   [
@@ -50,6 +50,10 @@ export function selectThreadMessages(state, threadId) {
   const messages = selectMessagesByThreadId(state)[threadId];
   return messages && selectThread(state, threadId) ? messages : EMPTY_LIST;
 }
+
+/** The unsent content of the thread's compose box, `{ body, photos }`, or undefined. */
+export const selectMessageDraft = (state, threadId) =>
+  selectMessageDrafts(state).find(({ id }) => id === threadId);
 
 /** Maps a thread id to the id of the user's own Contact among its participants. */
 export const selectOwnContactIdsByThreadId = createSelector(

@@ -1,8 +1,13 @@
 import { OUTBOX_KINDS } from "../outboxKinds";
 import { createStableSelector } from "./memoize";
 
-export const selectOutboxItems = (state) => state.unsent.outbox;
-export const selectDrafts = (state) => state.unsent.drafts;
+export const selectOutboxItems = (state) => state.local.outbox;
+export const selectDrafts = (state) => state.local.drafts;
+export const selectMessageDrafts = (state) => state.local.messageDrafts;
+
+/** Returns the outbox item of `kind` that writes `entityId`, or undefined. */
+export const selectOutboxItem = (state, kind, entityId) =>
+  selectOutboxItems(state).find((item) => item.kind === kind && item.entityId === entityId);
 
 /** Returns a selector of the outbox items whose kind is one of `kinds`, in sending order. */
 export function createOutboxSelector(...kinds) {
@@ -24,8 +29,8 @@ export function countUnsent(items, drafts) {
 
 /** Counts everything that signing out would lose; see countUnsent. */
 export const selectUnsentCounts = createStableSelector(
-  [selectOutboxItems, selectDrafts],
-  countUnsent,
+  [selectOutboxItems, selectDrafts, selectMessageDrafts],
+  (items, drafts, messageDrafts) => countUnsent(items, [...drafts, ...messageDrafts]),
 );
 
 /** Counts what will be sent without the user's help; see countUnsent. `draftCount` is 0. */

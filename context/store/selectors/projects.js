@@ -2,7 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { getRow, listRows } from "../entityTable";
 import { OUTBOX_KINDS } from "../outboxKinds";
-import { LOOKUP_KEYS } from "../slices/lookups";
+import { LOOKUP_IDS, selectLookup } from "../lookups";
 import { selectAgenciesById } from "./agencies";
 import { EMPTY_LIST, indexBy, memoizeByReference } from "./memoize";
 import { createOutboxSelector } from "./outbox";
@@ -62,7 +62,7 @@ export const selectProjectContacts = (state, projectId) =>
 
 /** The cached RouteInfo `{ projectId, distanceM, durationS, fetchedAt }`, or undefined. */
 export const selectRouteInfo = (state, projectId) =>
-  state.lookups[LOOKUP_KEYS.getRouteKey(projectId)];
+  selectLookup(state, LOOKUP_IDS.getRouteId(projectId));
 
 const getCoordinates = memoizeByReference(({ lat, lng }) => ({ lat, lng }));
 
@@ -70,6 +70,6 @@ const getCoordinates = memoizeByReference(({ lat, lng }) => ({ lat, lng }));
 export function selectProjectCoordinates(state, projectId) {
   const project = selectProject(state, projectId);
   const hasCoordinates = Number.isFinite(project?.lat) && Number.isFinite(project?.lng);
-  const source = hasCoordinates ? project : state.lookups[LOOKUP_KEYS.getGeocodeKey(projectId)];
+  const source = hasCoordinates ? project : selectLookup(state, LOOKUP_IDS.getGeocodeId(projectId));
   return source && getCoordinates(source);
 }

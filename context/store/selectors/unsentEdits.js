@@ -42,7 +42,7 @@ function upsertRow(rows, id, update) {
 }
 
 /** The server's row wins once it is more than a refused request: the request has arrived. */
-const isAccepted = (inspection) => inspection !== undefined && inspection.status !== "draft";
+export const isAccepted = (inspection) => inspection !== undefined && inspection.status !== "draft";
 
 const applyDraft = memoizeByReference((draft, synced) =>
   isAccepted(synced)
@@ -74,6 +74,8 @@ function applyInspectionEdit(rows, edit) {
   switch (edit.kind) {
     case OUTBOX_KINDS.inspectionRequest:
       return upsertRow(rows, edit.entityId, (row) => applyRequest(edit, row));
+    case OUTBOX_KINDS.inspectionDiscard:
+      return rows.filter((row) => row.id !== edit.entityId || isAccepted(row));
     case OUTBOX_KINDS.correction:
       return rows.map((row) => (row.id === edit.entityId ? applyCorrection(edit, row) : row));
     default:
@@ -97,7 +99,7 @@ const applyMessage = memoizeByReference((item, synced) => {
   };
 });
 
-const applyReadMark = memoizeByReference(({ payload: { contactId } }, message) => ({
+export const applyReadMark = memoizeByReference(({ payload: { contactId } }, message) => ({
   ...message,
   readBy: [...new Set([...message.readBy, contactId])],
 }));

@@ -4,16 +4,22 @@ import { cacheLoaded } from "../actions";
 
 const syncSlice = createSlice({
   name: "sync",
-  initialState: { isCacheLoaded: false, isSyncing: false, lastSyncedAt: null, errorCode: null },
+  initialState: {
+    isCacheLoaded: false,
+    isSyncing: false,
+    lastSyncedAt: null,
+    errorCode: null,
+    failureCount: 0,
+  },
   reducers: {
     syncStarted(state) {
       state.isSyncing = true;
     },
     syncSucceeded(state, { payload: lastSyncedAt }) {
-      Object.assign(state, { isSyncing: false, lastSyncedAt, errorCode: null });
+      Object.assign(state, { isSyncing: false, lastSyncedAt, errorCode: null, failureCount: 0 });
     },
     syncFailed(state, { payload: errorCode }) {
-      Object.assign(state, { isSyncing: false, errorCode });
+      Object.assign(state, { isSyncing: false, errorCode, failureCount: state.failureCount + 1 });
     },
   },
   extraReducers(builder) {
