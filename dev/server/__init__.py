@@ -1,0 +1,1 @@
+"""Entry points that run the server on the clock that its stack shares."""
