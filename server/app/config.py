@@ -64,6 +64,11 @@ class Settings(BaseSettings):
     accela_client_id: str
     accela_client_secret: SecretStr
     accela_timeout_seconds: PositiveFloat = 10
+    # Accela can commit a write for up to 225 seconds after the call has timed out.
+    agency_write_resend_seconds: PositiveFloat = 240
+    # How long a request waits for the agency. The phone gives up after 15 seconds.
+    agency_write_wait_seconds: PositiveFloat = 9
+    agency_write_resume_interval_seconds: PositiveFloat = 10
 
     # Seconds between reads of a record's inspections, by how active the record is.
     poll_inspection_day_seconds: PositiveFloat = 60
@@ -87,6 +92,8 @@ class Settings(BaseSettings):
     mail_default_sender: str
 
     attachments_directory: Path
+    # How long a socket can outlive its revoked session.
+    socket_session_check_seconds: PositiveFloat = 10
 
     nominatim_url: BaseUrl | None = None
     osrm_url: BaseUrl | None = None

@@ -10,6 +10,8 @@ HANDLER_PATHS = {
     "request": "app.inspections.request_handler:RequestHandler",
     "reschedule": "app.inspections.change_handlers:RescheduleHandler",
     "cancel": "app.inspections.change_handlers:CancelHandler",
+    "comment": "app.messages.agency_delivery:CommentHandler",
+    "photo": "app.messages.agency_delivery:PhotoHandler",
 }
 
 

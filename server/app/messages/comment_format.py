@@ -14,9 +14,12 @@ REPLY_INSTRUCTION = "To reply, add a comment to this record that includes"
 
 TAG_PATTERN = re.compile(TAG_REGEX, re.IGNORECASE)
 TAG_LINE_PATTERN = re.compile(
-    rf"(?:{REPLY_INSTRUCTION} |\bre: ?)?[\[(]?{TAG_REGEX}[\])]?[:,.]? ?(?:- )?", re.IGNORECASE
+    rf"(?:(?:> ?)?{REPLY_INSTRUCTION} |\bre: ?)?[\[(]?{TAG_REGEX}[\])]?[:,.]? ?(?:- )?",
+    re.IGNORECASE,
 )
-OWN_COMMENT_PATTERN = re.compile(rf"{HEADING_PREFIX} .* {REPLY_INSTRUCTION} \[{TAG_REGEX}\]")
+OWN_COMMENT_PATTERN = re.compile(
+    rf"{HEADING_PREFIX} .* {REPLY_INSTRUCTION} \[(?P<tag>{TAG_REGEX})\]"
+)
 
 
 def generate_tag() -> str:
@@ -39,12 +42,17 @@ def find_tags(comment_text: str) -> set[str]:
     return {tag.upper() for tag in TAG_PATTERN.findall(comment_text)}
 
 
-def is_own_comment(comment_text: str) -> bool:
-    """Return whether build_comment wrote comment_text, even if its whitespace has changed."""
-    return OWN_COMMENT_PATTERN.fullmatch(" ".join(comment_text.split())) is not None
+def find_own_comment_tag(comment_text: str) -> str | None:
+    """Return the tag if build_comment wrote comment_text, even if its whitespace has changed."""
+    match = OWN_COMMENT_PATTERN.fullmatch(" ".join(comment_text.split()))
+    return match["tag"] if match else None
 
 
-def extract_reply(comment_text: str) -> str:
-    """Return comment_text without its tags and the reply instruction."""
-    text = TAG_LINE_PATTERN.sub("", "\n".join(comment_text.splitlines()))
-    return re.sub(r"\n{3,}", "\n\n", text).strip()
+def extract_reply(comment_text: str, own_comment_texts: list[str]) -> str:
+    """Return comment_text without its tags, the reply instruction and quoted copies of ours."""
+    text = "\n".join(comment_text.splitlines())
+    for own_text in own_comment_texts:
+        # A quotation may have other line breaks, and ">" before its lines.
+        quotation = r"[>\s]+".join(map(re.escape, own_text.split()))
+        text = re.sub(rf"(?:> ?)?{quotation}", "", text)
+    return re.sub(r"\n{3,}", "\n\n", TAG_LINE_PATTERN.sub("", text)).strip()

@@ -1,0 +1,64 @@
+"""Sends messages and records that they were read."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from app.attachments.service import claim_attachments
+from app.clock import get_now
+from app.errors import NotFoundError
+from app.extensions import db
+from app.messages.agency_delivery import queue_agency_writes
+from app.messages.history import advance_last_message_time, append_message, lock_thread
+from app.messages.participants import get_participant, require_write_permission
+from app.models.message import Message
+from app.models.user import User
+from app.sql import match_any
+from app.transactions import commit
+
+
+def send_message(
+    user: User, thread_id: UUID, message_id: UUID, body: str, attachment_ids: list[UUID]
+) -> None:
+    """Create the message. If message_id exists, keep its content and retry it if it has failed."""
+    participant = get_participant(user, thread_id)
+    thread = participant.thread
+    lock_thread(thread)
+    message = db.session.get(Message, message_id)
+    if message and (message.thread_id, message.sender_id) != (thread_id, participant.contact_id):
+        raise NotFoundError("Message")
+    if message and message.state != "failed":
+        return
+
+    require_write_permission(participant)
+    if message is None:
+        message = Message(
+            id=message_id,
+            sender_id=participant.contact_id,
+            body=body,
+            sent_at=get_now(),
+            state="sent" if thread.permit is None else "sending",
+            attachments=claim_attachments(participant, attachment_ids),
+        )
+        append_message(thread, message)
+    else:
+        message.state = "sending"
+        message.failure_reason = None
+        # The agency receives a retry after the messages that have overtaken it.
+        message.sent_at = advance_last_message_time(thread, get_now())
+    if thread.permit is not None:
+        queue_agency_writes(user, thread.permit, message)
+    commit()
+
+
+def mark_messages_read(user: User, thread_id: UUID, message_ids: list[UUID]) -> None:
+    """Ids from other threads are ignored. An expired link may do this: no agency is involved."""
+    participant = get_participant(user, thread_id)
+    lock_thread(participant.thread)
+    statement = select(Message).where(
+        Message.thread_id == thread_id, match_any(Message.id, message_ids)
+    )
+    for message in db.session.scalars(statement):
+        if participant.contact_id not in message.read_by:
+            message.read_by = [*message.read_by, participant.contact_id]
+    commit()
