@@ -56,6 +56,7 @@ class Settings(BaseSettings):
     trusted_proxy_count: NonNegativeInt = 0
 
     user_rate_limit: str = "600 per minute"
+    refresh_rate_limit: str = "20 per minute"
     sign_in_ip_rate_limit: str = "60 per hour"
     sign_in_codes_per_hour: PositiveInt = 5
 

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from app.clients.accela.values import normalize_words
 from app.extensions import db
+from app.models.inspection import Inspection
 from app.models.project import Contact, Permit, PermitAccess, PermitContact
 from app.models.user import User
 from app.projects.contact_rules import Contractor, list_contractors
@@ -36,6 +37,28 @@ def ensure_inspector_contact(permit: Permit, external_id: str | None, name: str)
     if is_new_on_permit:
         record_access_changes([permit.project_id])
     return contact
+
+
+def move_inspector_contacts(project_ids: Collection[UUID]) -> None:
+    """Take along the inspectors of each permit that has moved into one of project_ids."""
+    for row in db.session.scalars(
+        select(PermitContact)
+        .join(Permit)
+        .join(Contact, Contact.id == PermitContact.contact_id)
+        .where(
+            match_any(Permit.project_id, project_ids),
+            Contact.project_id != Permit.project_id,
+            Contact.role == "inspector",
+        )
+    ):
+        contact = ensure_inspector_contact(row.permit, row.contact.external_id, row.contact.name)
+        for inspection in db.session.scalars(
+            select(Inspection).filter_by(
+                permit_id=row.permit_id, inspector_contact_id=row.contact_id
+            )
+        ):
+            inspection.inspector_contact_id = contact.id
+        db.session.delete(row)
 
 
 def update_user_contacts(user: User) -> None:

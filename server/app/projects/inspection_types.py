@@ -15,6 +15,10 @@ def get_inspection_type(permit: Permit, name: str) -> InspectionType | None:
     return next(map(TYPE_ADAPTER.validate_python, matches), None)
 
 
+def list_inspection_types(permit: Permit) -> list[InspectionType]:
+    return [TYPE_ADAPTER.validate_python(item) for item in permit.inspection_types]
+
+
 def set_inspection_types(permit: Permit, inspection_types: Iterable[InspectionType]) -> None:
     """Store inspection_types in the agency's order. Of two with one name, a bookable one wins."""
     types_by_name: dict[str, InspectionType] = {}

@@ -15,6 +15,7 @@ from app.clients.accela.entities import (
     RecordComment,
     RecordContact,
     RecordDocument,
+    RelatedRecord,
     Tenant,
     Tokens,
 )
@@ -61,6 +62,7 @@ __all__ = [
     "RecordDocument",
     "RefreshRefusedError",
     "RefusedError",
+    "RelatedRecord",
     "Tenant",
     "TokenExpiredError",
     "Tokens",

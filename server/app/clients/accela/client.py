@@ -20,6 +20,7 @@ from app.clients.accela.entities import (
     Record,
     RecordComment,
     RecordDocument,
+    RelatedRecord,
     Tenant,
 )
 from app.clients.accela.errors import AccelaError, UnknownOutcomeError
@@ -71,10 +72,8 @@ class AccelaClient:
     ) -> BatchResult[AgencyInspection]:
         return self._list_by_record(record_ids, "inspections", self._map_inspection)
 
-    def list_parent_ids_by_record(self, record_ids: Iterable[str]) -> BatchResult[str]:
-        return self._list_by_record(
-            record_ids, "related", record_mapping.map_parent_id, relationship="parent"
-        )
+    def list_relations_by_record(self, record_ids: Iterable[str]) -> BatchResult[RelatedRecord]:
+        return self._list_by_record(record_ids, "related", record_mapping.map_related_record)
 
     def list_holds_by_record(self, record_ids: Iterable[str]) -> BatchResult[Hold]:
         return self._list_by_record(record_ids, "conditions", record_mapping.map_hold)
@@ -176,12 +175,9 @@ class AccelaClient:
         return _map_listing(self._transport.fetch_list(path), map_item)
 
     def _list_by_record(
-        self, record_ids: Iterable[str], resource: str, map_item: Mapper[Item], **query: str
+        self, record_ids: Iterable[str], resource: str, map_item: Mapper[Item]
     ) -> BatchResult[Item]:
-        paths = {
-            record_id: build_path("records", record_id, resource, **query)
-            for record_id in record_ids
-        }
+        paths = {record_id: build_path("records", record_id, resource) for record_id in record_ids}
         return {
             record_id: result if isinstance(result, AccelaError) else _map_listing(result, map_item)
             for record_id, result in self._transport.fetch_lists(paths).items()

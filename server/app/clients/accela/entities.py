@@ -103,6 +103,13 @@ class Record:
 
 
 @dataclass(frozen=True)
+class RelatedRecord:
+    external_id: str
+    # What the related record is to the one that was asked about.
+    relationship: Literal["parent", "child"]
+
+
+@dataclass(frozen=True)
 class Hold:
     name: str
     message: str | None

@@ -10,6 +10,7 @@ from app.clients.accela.entities import (
     RecordComment,
     RecordContact,
     RecordDocument,
+    RelatedRecord,
     Tenant,
 )
 from app.clients.accela.mapping import map_permit_status
@@ -68,9 +69,13 @@ def map_contact(person: JsonObject) -> RecordContact | None:
     )
 
 
-def map_parent_id(related_record: JsonObject) -> str | None:
-    relationship = normalize_words(get_code(related_record.get("relationship")))
-    return require_text(related_record, "id") if relationship in ("parent", "") else None
+def map_related_record(record: JsonObject) -> RelatedRecord | None:
+    relationship = normalize_words(get_code(record.get("relationship")))
+    if relationship not in ("parent", "child"):
+        return None
+    return RelatedRecord(
+        require_text(record, "id"), "parent" if relationship == "parent" else "child"
+    )
 
 
 def map_hold(condition: JsonObject) -> Hold | None:

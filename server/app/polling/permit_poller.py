@@ -1,0 +1,118 @@
+"""Polls each permit once, however many users share it, through any active link on it."""
+
+from collections import Counter
+from collections.abc import Sequence
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import select
+
+from app.agencies.connections import LinkExpiredError, call_with_link
+from app.clients.accela import AccelaError, TokenExpiredError
+from app.extensions import db
+from app.locks import hold_available_record_locks
+from app.models.agency import AgencyLink
+from app.models.project import PermitAccess
+from app.polling.backoff import (
+    DENIAL_ERRORS,
+    is_agency_paused,
+    is_transient_failure,
+    raise_on_rate_limit,
+    record_agency_failure,
+    record_agency_success,
+)
+from app.polling.schedule import POLL_BATCH_SIZE, request_polls, update_permits
+from app.polling.snapshot_updates import save_snapshots
+from app.polling.snapshots import Snapshot, fetch_snapshots, load_targets
+from app.sql import match_any
+from app.transactions import commit
+
+BUSY_RECORD_DELAY_SECONDS = 1
+
+# By permit id: the active links that have not been tried yet.
+Readers = dict[UUID, list[UUID]]
+
+
+def poll_agency_permits(agency_id: str, permit_ids: Sequence[UUID]) -> bool:
+    """Poll permit_ids, and return whether agency_id could be read. What is left stays due."""
+    for start_index in range(0, len(permit_ids), POLL_BATCH_SIZE):
+        if is_agency_paused(agency_id):
+            request_polls(permit_ids[start_index:])
+            commit()
+            return False
+        try:
+            poll_batch(agency_id, permit_ids[start_index : start_index + POLL_BATCH_SIZE])
+        except AccelaError as error:
+            record_agency_failure(agency_id, error)
+            request_polls(permit_ids[start_index:])
+            commit()
+            return False
+    return True
+
+
+def poll_batch(agency_id: str, permit_ids: Sequence[UUID]) -> None:
+    """Raise AccelaError if the agency is down or rate limiting."""
+    readers = load_readers(permit_ids)
+    if unreadable_ids := set(permit_ids) - readers.keys():
+        update_permits(unreadable_ids, next_poll_at=None)
+        commit()
+
+    while readers:
+        link_counts = Counter(link_id for link_ids in readers.values() for link_id in link_ids)
+        [(link_id, _)] = link_counts.most_common(1)
+        group = {
+            permit_id: [other_id for other_id in readers.pop(permit_id) if other_id != link_id]
+            for permit_id in list(readers)
+            if link_id in readers[permit_id]
+        }
+        readers |= poll_with_link(agency_id, link_id, group)
+
+
+def load_readers(permit_ids: Sequence[UUID]) -> Readers:
+    readers: Readers = {}
+    for permit_id, link_id in db.session.execute(
+        select(PermitAccess.permit_id, AgencyLink.id)
+        .join(PermitAccess.link)
+        .where(match_any(PermitAccess.permit_id, permit_ids), AgencyLink.status == "active")
+        .order_by(AgencyLink.id)
+    ):
+        readers.setdefault(permit_id, []).append(link_id)
+    return readers
+
+
+def poll_with_link(agency_id: str, link_id: UUID, other_readers: Readers) -> Readers:
+    """Poll the permits of other_readers, and return those to try again with another link.
+
+    The record locks are held from before the fetch until after the commit. A sender holds the
+    same lock, so a list that predates a write is never applied after it.
+    """
+    retries = {permit_id: link_ids for permit_id, link_ids in other_readers.items() if link_ids}
+    with hold_available_record_locks(other_readers) as permit_ids:
+        if busy_ids := other_readers.keys() - set(permit_ids):
+            request_polls(busy_ids, BUSY_RECORD_DELAY_SECONDS)
+            commit()
+        link = db.session.get(AgencyLink, link_id)
+        if link is None or not permit_ids:
+            return {key: retries[key] for key in permit_ids if key in retries}
+        try:
+            snapshots = call_with_link(link, partial(fetch_snapshots, load_targets(permit_ids)))
+        except (LinkExpiredError, TokenExpiredError, *DENIAL_ERRORS):
+            return {key: retries[key] for key in permit_ids if key in retries}
+
+        denied_ids = retries.keys() & {
+            item.target.permit_id
+            for item in snapshots
+            if isinstance(item.inspections, DENIAL_ERRORS)
+        }
+        save_snapshots([item for item in snapshots if item.target.permit_id not in denied_ids])
+    raise_on_outage(snapshots)
+    record_agency_success(agency_id)
+    return {key: retries[key] for key in denied_ids}
+
+
+def raise_on_outage(snapshots: Sequence[Snapshot]) -> None:
+    """A batch succeeds as a whole even when the agency behind Accela's gateway fails each call."""
+    raise_on_rate_limit(result for snapshot in snapshots for result in snapshot.results)
+    results = [snapshot.inspections for snapshot in snapshots]
+    if all(map(is_transient_failure, results)) and isinstance(results[0], AccelaError):
+        raise results[0]
