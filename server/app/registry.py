@@ -1,10 +1,16 @@
 """The features that make up the server: their routes, commands, tasks and schedules."""
 
+from flask.cli import AppGroup
+
+from app.agencies.commands import agency_commands
+from app.agencies.routes import blueprint as agencies_blueprint
 from app.api import Blueprint
 from app.attachments.routes import blueprint as attachments_blueprint
+from app.auth.routes import blueprint as auth_blueprint
 from app.config import Settings
 from app.geo.routes import blueprint as geo_blueprint
 from app.health import blueprint as health_blueprint
+from app.inspections.routes import blueprint as inspections_blueprint
 from app.live import handlers  # noqa: F401 (the import registers the socket's handlers)
 from app.messages.routes import blueprint as messages_blueprint
 from app.sync.routes import blueprint as sync_blueprint
@@ -14,14 +20,23 @@ HOUR_SECONDS = 3600
 
 BLUEPRINTS: list[Blueprint] = [
     health_blueprint,
+    auth_blueprint,
+    agencies_blueprint,
     sync_blueprint,
+    inspections_blueprint,
     messages_blueprint,
     attachments_blueprint,
     geo_blueprint,
 ]
 
+COMMAND_GROUPS: list[AppGroup] = [agency_commands]
+
 TASK_MODULES: list[str] = [
+    "app.agencies.tasks",
+    "app.auth.tasks",
+    "app.agency_writes.tasks",
     "app.attachments.tasks",
+    "app.inspections.tasks",
     "app.notifications.tasks",
 ]
 
@@ -29,6 +44,14 @@ TASK_MODULES: list[str] = [
 def get_beat_intervals(settings: Settings) -> dict[str, float]:
     """Return the seconds between runs of each periodic task, by task name."""
     return {
+        "app.agencies.tasks.delete_expired_authorizations": HOUR_SECONDS,
+        "app.agencies.tasks.enqueue_token_refreshes": 5 * MINUTE_SECONDS,
+        "app.agencies.tasks.update_agency_calendars": HOUR_SECONDS,
+        "app.auth.tasks.delete_expired_credentials": HOUR_SECONDS,
+        "app.agency_writes.tasks.resume_stalled_writes": (
+            settings.agency_write_resume_interval_seconds
+        ),
+        "app.inspections.tasks.resume_failed_item_fetches": MINUTE_SECONDS,
         "app.attachments.tasks.prune_attachments": 6 * HOUR_SECONDS,
         "app.notifications.tasks.enqueue_due_mails": MINUTE_SECONDS,
         "app.notifications.tasks.prune_notifications": HOUR_SECONDS,

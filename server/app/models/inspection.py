@@ -6,7 +6,7 @@ from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from app.clock import get_now
-from app.models.base import Base, JsonObject, UuidPrimaryKey, create_foreign_key
+from app.models.base import SERVER_ONLY, Base, JsonObject, UuidPrimaryKey, create_foreign_key
 from app.models.project import Permit
 
 InspectionStatus = Literal[
@@ -16,6 +16,18 @@ InspectionResult = Literal["pass", "partial", "fail", "none"]
 InspectionWindow = Literal["am", "pm", "any"]
 SyncState = Literal["pending", "synced", "error"]
 PendingAction = Literal["reschedule", "cancel"]
+TimelineEventName = Literal[
+    "requested",
+    "scheduled",
+    "moved",
+    "reschedule_requested",
+    "in_progress",
+    "completed",
+    "corrected",
+    "cancelled",
+    "declined",
+    "refused",
+]
 
 
 class Inspection(UuidPrimaryKey, Base):
@@ -26,6 +38,8 @@ class Inspection(UuidPrimaryKey, Base):
 
     permit_id: Mapped[UUID] = create_foreign_key("permits.id", index=False)
     external_id: Mapped[str | None]
+    # The ids that reschedules have replaced, which the agency keeps listing.
+    superseded_external_ids: Mapped[list[str]] = mapped_column(default=list, info=SERVER_ONLY)
     type: Mapped[str]
     status: Mapped[InspectionStatus]
     raw_status: Mapped[str | None]
@@ -55,6 +69,10 @@ class Inspection(UuidPrimaryKey, Base):
     result_comments: Mapped[str | None]
     failed_items: Mapped[list[str]] = mapped_column(default=list)
     fixed_items: Mapped[list[str]] = mapped_column(default=list)
+    # Set while failed_items has yet to be fetched.
+    failed_items_due_at: Mapped[datetime | None] = mapped_column(index=True, info=SERVER_ONLY)
+    # Set while the result's notification waits for failed_items: when it stops waiting.
+    result_notification_due_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
 
     refusal_code: Mapped[str | None]
     refusal_reason: Mapped[str | None]

@@ -1,6 +1,6 @@
 """A user sees the agency's inspections on their permits, and their own unconfirmed requests."""
 
-from typing import Any, Literal
+from typing import Any
 from uuid import UUID
 
 from marshmallow import fields
@@ -15,23 +15,12 @@ from app.models.inspection import (
     InspectionWindow,
     PendingAction,
     SyncState,
+    TimelineEventName,
 )
 from app.models.project import Permit, PermitAccess
 from app.sync.collection import IS_LINK_FROZEN, Collection, label_fields, label_viewer_columns
 from app.sync.fields import NULLABLE, REQUIRED, create_enum_field
 
-TimelineEventName = Literal[
-    "requested",
-    "scheduled",
-    "moved",
-    "reschedule_requested",
-    "in_progress",
-    "completed",
-    "corrected",
-    "cancelled",
-    "declined",
-    "refused",
-]
 AUTHOR_ONLY_FIELDS = ("requested_by_user_id", "site_contact_name", "site_contact_phone", "notes")
 
 IS_CONFIRMED = Inspection.sync_state == "synced"

@@ -1,0 +1,62 @@
+"""The agency's own calendar, which narrows the dates that the rules allow."""
+
+from datetime import date
+from functools import partial
+from uuid import UUID
+
+from app.agencies.connections import call_with_link
+from app.background import run_with_timeout
+from app.clients import accela
+from app.clock import get_now
+from app.errors import ApiError, ValidationFailedError
+from app.extensions import db
+from app.inspections.date_rules import ONE_DAY, get_local_date
+from app.models.project import Permit
+from app.models.user import User
+from app.projects.access import get_accessible_permit, get_active_link
+from app.projects.inspection_types import get_inspection_type
+
+# With agency_write_wait_seconds, this keeps a submit within the phone's timeout.
+SUBMIT_CHECK_TIMEOUT_SECONDS = 3
+
+
+def fetch_available_dates(user: User, permit: Permit, type_name: str) -> list[date] | None:
+    """Return None if the agency publishes no calendar. Raise AccelaError if it is unreachable."""
+    link = get_active_link(user, permit)
+    inspection_type = get_inspection_type(permit, type_name)
+    if inspection_type is None or not inspection_type.has_calendar:
+        return None
+    arguments = (
+        permit.external_id,
+        inspection_type.external_id,
+        get_local_date(get_now(), permit.agency) + ONE_DAY,
+    )
+    try:
+        return call_with_link(link, lambda client: client.list_available_dates(*arguments))
+    except (accela.ReasonedError, accela.NotFoundError):
+        return None
+
+
+def get_available_dates(user: User, permit_id: UUID, type_name: str) -> list[date] | None:
+    permit = get_accessible_permit(user, permit_id)
+    if get_inspection_type(permit, type_name) is None:
+        raise ValidationFailedError({"type": "type_not_allowed"})
+    try:
+        return fetch_available_dates(user, permit, type_name)
+    except accela.AccelaError as error:
+        raise ApiError(502, "agency_unavailable", str(error)) from error
+
+
+def find_available_dates(user: User, permit: Permit, type_name: str) -> list[date] | None:
+    """Like fetch_available_dates, but None if the agency is slow or unreachable."""
+
+    def fetch_dates(user_id: UUID, permit_id: UUID) -> list[date] | None:
+        try:
+            return get_available_dates(db.session.get_one(User, user_id), permit_id, type_name)
+        except ApiError:
+            return None
+
+    operation = partial(fetch_dates, user.id, permit.id)
+    # Frees the transaction's connection for the wait.
+    db.session.rollback()
+    return run_with_timeout(operation, SUBMIT_CHECK_TIMEOUT_SECONDS)

@@ -1,0 +1,103 @@
+"""Fetches the failed checklist items of a fail or partial result, then announces the result."""
+
+import logging
+from contextlib import suppress
+from datetime import timedelta
+from uuid import UUID
+
+from celery import shared_task
+from sqlalchemy import select
+
+from app.agencies.connections import LinkExpiredError, call_with_link
+from app.clients import accela
+from app.clock import get_now
+from app.extensions import db
+from app.locks import LockTimeoutError, hold_record_lock
+from app.models.agency import AgencyLink
+from app.models.inspection import Inspection
+from app.models.project import PermitAccess
+from app.notifications.service import notify_inspection_event
+from app.transactions import commit
+
+logger = logging.getLogger(__name__)
+
+RETRY_DELAY = timedelta(seconds=30)
+# The delay once no notification waits for the items.
+LONG_RETRY_DELAY = timedelta(minutes=10)
+MAX_RESUMED_PERMIT_COUNT = 200
+
+
+@shared_task
+def fetch_failed_items(permit_id: str) -> None:
+    # If the record stays busy, resume_failed_item_fetches tries again.
+    with suppress(LockTimeoutError), hold_record_lock(UUID(permit_id)):
+        statement = (
+            select(Inspection)
+            .filter_by(permit_id=UUID(permit_id))
+            .where(Inspection.failed_items_due_at <= get_now())
+        )
+        for inspection in db.session.scalars(statement).all():
+            update_failed_items(inspection)
+            commit()
+
+
+@shared_task
+def resume_failed_item_fetches() -> None:
+    """Pick up retries, and fetches whose task was lost."""
+    statement = (
+        select(Inspection.permit_id)
+        .where(Inspection.failed_items_due_at <= get_now())
+        .distinct()
+        .limit(MAX_RESUMED_PERMIT_COUNT)
+    )
+    for permit_id in db.session.scalars(statement):
+        fetch_failed_items.delay(str(permit_id))
+
+
+def update_failed_items(inspection: Inspection) -> None:
+    try:
+        failed_items = read_failed_items(inspection)
+    except (accela.AccelaError, LinkExpiredError) as error:
+        logger.warning("Failed items of inspection %s are unreadable: %s", inspection.id, error)
+        postpone_fetch(inspection, error)
+        return
+    # The row lock keeps a correction that is being saved.
+    db.session.refresh(inspection, with_for_update={"key_share": True})
+    inspection.failed_items = failed_items
+    inspection.fixed_items = [item for item in inspection.fixed_items if item in failed_items]
+    inspection.failed_items_due_at = None
+    announce_result(inspection)
+
+
+def read_failed_items(inspection: Inspection) -> list[str]:
+    """Read with any active link. An agency that shows none of them a checklist has no items."""
+    external_id = str(inspection.external_id)
+    links = db.session.scalars(
+        select(AgencyLink)
+        .join(PermitAccess)
+        .where(PermitAccess.permit_id == inspection.permit_id, AgencyLink.status == "active")
+    ).all()
+    if not links:
+        raise LinkExpiredError()
+    for link in links:
+        with suppress(accela.ForbiddenError, accela.NotFoundError, accela.RefusedError):
+            listing = call_with_link(link, lambda client: client.list_failed_items(external_id))
+            known_items = [] if listing.is_complete else inspection.failed_items
+            return list(dict.fromkeys([*known_items, *listing.items]))
+    return inspection.failed_items
+
+
+def postpone_fetch(inspection: Inspection, error: Exception) -> None:
+    now, notification_due_at = get_now(), inspection.result_notification_due_at
+    if notification_due_at and now >= notification_due_at:
+        announce_result(inspection)
+    delay = RETRY_DELAY if inspection.result_notification_due_at else LONG_RETRY_DELAY
+    if isinstance(error, accela.RateLimitedError):
+        delay = max(delay, timedelta(seconds=error.retry_after_seconds))
+    inspection.failed_items_due_at = now + delay
+
+
+def announce_result(inspection: Inspection) -> None:
+    if inspection.result_notification_due_at:
+        inspection.result_notification_due_at = None
+        notify_inspection_event(inspection, "result")
