@@ -299,10 +299,49 @@ def upgrade() -> None:
         op.f("ix_project_nicknames_project_id"), "project_nicknames", ["project_id"], unique=False
     )
     op.create_table(
+        "agency_writes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("permit_id", sa.Uuid(), nullable=False),
+        sa.Column("queue_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("known_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refusal_code", sa.Text(), nullable=True),
+        sa.Column("refusal_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["permit_id"],
+            ["permits.id"],
+            name=op.f("fk_agency_writes_permit_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_agency_writes_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agency_writes")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_agency_writes_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_agency_writes_next_attempt_at"), "agency_writes", ["next_attempt_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_agency_writes_permit_id"), "agency_writes", ["permit_id"], unique=False
+    )
+    op.create_table(
         "inspections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("permit_id", sa.Uuid(), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("superseded_external_ids", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("type", sa.Text(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("raw_status", sa.Text(), nullable=True),
@@ -326,6 +365,8 @@ def upgrade() -> None:
         sa.Column("result_comments", sa.Text(), nullable=True),
         sa.Column("failed_items", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("fixed_items", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("failed_items_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("result_notification_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("refusal_code", sa.Text(), nullable=True),
         sa.Column("refusal_reason", sa.Text(), nullable=True),
         sa.Column("cancellation_reason", sa.Text(), nullable=True),
@@ -356,6 +397,12 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "permit_id", "external_id", name=op.f("uq_inspections_permit_id_external_id")
         ),
+    )
+    op.create_index(
+        op.f("ix_inspections_failed_items_due_at"),
+        "inspections",
+        ["failed_items_due_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_inspections_inspector_contact_id"),
@@ -612,7 +659,11 @@ def downgrade() -> None:
     op.drop_table("permit_accesses")
     op.drop_index(op.f("ix_inspections_requested_by_user_id"), table_name="inspections")
     op.drop_index(op.f("ix_inspections_inspector_contact_id"), table_name="inspections")
+    op.drop_index(op.f("ix_inspections_failed_items_due_at"), table_name="inspections")
     op.drop_table("inspections")
+    op.drop_index(op.f("ix_agency_writes_permit_id"), table_name="agency_writes")
+    op.drop_index(op.f("ix_agency_writes_next_attempt_at"), table_name="agency_writes")
+    op.drop_table("agency_writes")
     op.drop_index(op.f("ix_project_nicknames_project_id"), table_name="project_nicknames")
     op.drop_table("project_nicknames")
     op.drop_index(op.f("ix_permits_project_id"), table_name="permits")
