@@ -36,4 +36,14 @@ const unitProjects = PLATFORMS.map((platform) =>
   }),
 );
 
-module.exports = { projects: [...unitProjects] };
+// Jest runs a globalSetup that several projects share once, so both platforms use one stack.
+const acceptanceProjects = PLATFORMS.map((platform) =>
+  createProject(platform, {
+    displayName: `acceptance-${platform}`,
+    testMatch: ["<rootDir>/tests/acceptance/**/*.test.js"],
+    globalSetup: "<rootDir>/tests/support/stack/globalSetup.js",
+    globalTeardown: "<rootDir>/tests/support/stack/globalTeardown.js",
+  }),
+);
+
+module.exports = { projects: [...unitProjects, ...acceptanceProjects] };

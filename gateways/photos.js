@@ -22,7 +22,6 @@ import * as ImagePicker from "expo-image-picker";
  * @property {(photo: {id: string}) => string} getUri
  * @property {(photo: Photo) => Promise<object>} createFormPart The value for FormData.append.
  * @property {(photo: {id: string}) => Promise<void>} remove Call it once the photo is sent or discarded.
- * @property {() => Promise<void>} removeAll
  */
 
 const PICKER_OPTIONS = {
@@ -39,12 +38,6 @@ function getPhotoDirectory() {
 
 function getPhotoFile({ id }) {
   return new File(getPhotoDirectory(), `${id}.jpg`);
-}
-
-function deleteIfPresent(entry) {
-  if (entry.exists) {
-    entry.delete();
-  }
 }
 
 /** The picker writes to the cache directory, which the system may clear before the photo is sent. */
@@ -80,6 +73,10 @@ export const photos = {
     const { uri, name } = getPhotoFile(photo);
     return { uri, name, type: photo.mimeType };
   },
-  remove: async (photo) => deleteIfPresent(getPhotoFile(photo)),
-  removeAll: async () => deleteIfPresent(getPhotoDirectory()),
+  async remove(photo) {
+    const file = getPhotoFile(photo);
+    if (file.exists) {
+      file.delete();
+    }
+  },
 };

@@ -21,6 +21,11 @@ export function getJobLabel({ project, permit }) {
   return parts.filter(Boolean).join(" · ");
 }
 
+/** Returns the contact's phone; an inspector without one is reached through the agency. */
+export function getContactPhone(contact, agency) {
+  return contact.phone ?? (contact.role === "inspector" ? agency.phone : null);
+}
+
 export function getThreadSearchKey({ project, permit, recipient }) {
   return createSearchKey([
     recipient.name,

@@ -40,9 +40,4 @@ export const fakePhotos = {
     return new File([blob], `${photo.id}.jpg`, { type: photo.mimeType });
   },
   remove: async ({ id }) => localStorage.removeItem(PHOTO_KEY_PREFIX + id),
-  async removeAll() {
-    Object.keys(localStorage)
-      .filter((key) => key.startsWith(PHOTO_KEY_PREFIX))
-      .forEach((key) => localStorage.removeItem(key));
-  },
 };

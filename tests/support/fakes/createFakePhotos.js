@@ -35,7 +35,6 @@ export function createFakePhotos() {
     async remove({ id }) {
       photos.storedIds.delete(id);
     },
-    removeAll: async () => photos.storedIds.clear(),
   };
   return photos;
 }

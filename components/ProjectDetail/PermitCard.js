@@ -1,0 +1,76 @@
+import pluralize from "pluralize";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../styles";
+import {
+  getBlockingHolds,
+  getPermitExpiry,
+  getPermitProgress,
+  getPermitStatusDisplay,
+} from "../../utils/permitProgress";
+import PermitStatusBadge from "../Permit/PermitStatusBadge";
+import AppText from "../ui/AppText";
+import Badge from "../ui/Badge";
+import Card from "../ui/Card";
+import Divider from "../ui/Divider";
+import Icon from "../ui/Icon";
+import TitleRow from "../ui/TitleRow";
+
+function getProgressLabel(permit, inspections) {
+  const { passedTypes, requiredCount } = getPermitProgress(permit, inspections);
+  if (requiredCount > 0) return `${passedTypes.length} of ${requiredCount} inspections passed`;
+  const { length } = inspections;
+  return length > 0 ? pluralize("inspection", length, true) : "No inspections yet";
+}
+
+function listWarnings(permit, agency, now) {
+  const expiry = getPermitExpiry(permit, agency, now);
+  return [
+    ...getBlockingHolds(permit).map(({ name }) => ({ label: `Hold: ${name}`, icon: "hand-left" })),
+    ...(expiry?.thresholdDays ? [{ label: expiry.message, icon: "hourglass" }] : []),
+  ];
+}
+
+/** Row of a permit; inspections are that permit's. */
+export default function PermitCard({ permit, inspections, agency, now, onPress }) {
+  const { number, type, description } = permit;
+  const progressLabel = getProgressLabel(permit, inspections);
+  const warnings = listWarnings(permit, agency, now);
+  const spokenParts = [
+    type,
+    number,
+    getPermitStatusDisplay(permit).label,
+    ...warnings.map(({ label }) => label),
+    progressLabel,
+  ];
+
+  return (
+    <Card accessibilityLabel={spokenParts.join(", ")} onPress={onPress}>
+      <View style={styles.texts}>
+        <TitleRow title={type}>
+          <PermitStatusBadge permit={permit} />
+        </TitleRow>
+        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+          {description ? `${number} · ${description}` : number}
+        </AppText>
+      </View>
+      {warnings.map((warning, index) => (
+        <Badge key={index} tone="warning" {...warning} />
+      ))}
+      <Divider />
+      <View style={styles.row}>
+        <Icon name="clipboard-outline" size={16} color="primary" />
+        <AppText variant="bodySmall" style={styles.rowText}>
+          {progressLabel}
+        </AppText>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { gap: 2 },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  rowText: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { useEffect, useRef } from "react";
+import { ScrollView, View } from "react-native";
+
+import { createThemedStyles, MAX_BAR_FONT_SCALE } from "../../styles";
+import AppText from "../ui/AppText";
+import Touchable from "../ui/Touchable";
+
+/** Tabs of a pager; sections are `{ key, label, unreadCount? }`. It scrolls if they do not fit. */
+export default function SectionBar({ sections, selectedIndex, onSelect }) {
+  const styles = useStyles();
+  const scrollViewRef = useRef(null);
+  const isInSecondHalf = selectedIndex > sections.length / 2;
+
+  useEffect(() => {
+    if (isInSecondHalf) {
+      scrollViewRef.current.scrollToEnd();
+    } else {
+      scrollViewRef.current.scrollTo({ x: 0 });
+    }
+  }, [isInSecondHalf]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      role="tablist"
+      horizontal
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.bar}
+    >
+      {sections.map(({ key, label, unreadCount }, index) => {
+        const isSelected = index === selectedIndex;
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-label={unreadCount ? `${label}, ${unreadCount} unread` : label}
+            aria-selected={isSelected}
+            onPress={() => onSelect(index)}
+            style={styles.tab}
+          >
+            <AppText
+              variant="caption"
+              weight="semibold"
+              color={isSelected ? "primary" : "textSecondary"}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {label}
+            </AppText>
+            {unreadCount ? <View style={styles.unreadDot} /> : null}
+            {isSelected && <View style={styles.indicator} />}
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius }) => ({
+  bar: { flexGrow: 1, justifyContent: "space-between", paddingHorizontal: 10 },
+  tab: { justifyContent: "center", paddingHorizontal: 6 },
+  indicator: {
+    position: "absolute",
+    right: 6,
+    bottom: 0,
+    left: 6,
+    height: 3,
+    backgroundColor: colors.primary,
+  },
+  unreadDot: {
+    position: "absolute",
+    top: 8,
+    right: -2,
+    width: 8,
+    height: 8,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+}));

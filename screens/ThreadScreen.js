@@ -1,0 +1,103 @@
+import { useRef } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import AgencyLinkNotice from "../components/Agency/AgencyLinkNotice";
+import Composer from "../components/Message/Composer";
+import MessageList from "../components/Message/MessageList";
+import MessagingOffFooter from "../components/Message/MessagingOffFooter";
+import DetailHeader from "../components/ui/DetailHeader";
+import EmptyState from "../components/ui/EmptyState";
+import Footer from "../components/ui/Footer";
+import IconButton from "../components/ui/IconButton";
+import MissingRecord from "../components/ui/MissingRecord";
+import Notice from "../components/ui/Notice";
+import OfflineBanner from "../components/ui/OfflineBanner";
+import Screen from "../components/ui/Screen";
+import { usePhoneCall } from "../hooks/usePhoneCall";
+import { useThread } from "../hooks/useThread";
+import { LIST_CONTENT_STYLE, SPACING } from "../styles";
+import { getProjectTitle } from "../utils/projectSummary";
+import { getContactPhone, ROLE_LABELS } from "../utils/threads";
+
+export default function ThreadScreen({ route }) {
+  const { threadId } = route.params;
+  const { threadGraph, messages, isWritable, link, errorMessage, retry, discard } =
+    useThread(threadId);
+  const callPhone = usePhoneCall();
+  const listRef = useRef(null);
+
+  if (!threadGraph) {
+    return <MissingRecord title="Messages" noun="conversation" />;
+  }
+
+  const { agency, permit, project, recipient } = threadGraph;
+  const isInspector = recipient.role === "inspector";
+  const phone = getContactPhone(recipient, agency);
+
+  function renderFooter() {
+    if (!isWritable) {
+      return <MessagingOffFooter agency={agency} />;
+    }
+    if (isInspector && link?.status !== "active") {
+      return (
+        <Footer>
+          <AgencyLinkNotice agency={agency} link={link} />
+        </Footer>
+      );
+    }
+    const scrollToNewest = () => listRef.current?.scrollToOffset({ offset: 0 });
+    // The key keeps one thread's draft from following the screen to another thread.
+    return <Composer key={threadId} threadId={threadId} onSend={scrollToNewest} />;
+  }
+
+  const header = (
+    <DetailHeader
+      title={recipient.name}
+      subtitle={`${ROLE_LABELS[recipient.role]} · ${getProjectTitle(project)}`}
+      action={
+        phone ? (
+          <IconButton
+            icon="call-outline"
+            label={`Call ${recipient.phone ? recipient.name : agency.name}`}
+            onPress={() => callPhone(phone)}
+          />
+        ) : null
+      }
+    />
+  );
+
+  return (
+    <Screen header={header} footer={renderFooter()}>
+      <OfflineBanner />
+      {isInspector && (
+        <Notice
+          message={`Messages here go on the permit record${permit ? ` for ${permit.number}` : ""}.`}
+          style={styles.notice}
+        />
+      )}
+      {errorMessage && <Notice tone="danger" message={errorMessage} style={styles.notice} />}
+      {messages.length > 0 ? (
+        <MessageList
+          key={threadId}
+          ref={listRef}
+          messages={messages}
+          threadGraph={threadGraph}
+          onRetry={retry}
+          onDiscard={discard}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={LIST_CONTENT_STYLE}>
+          <EmptyState
+            icon="chatbubbles"
+            title="No messages yet"
+            message={isWritable ? `Send ${recipient.name} a question or a site photo.` : null}
+          />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginTop: SPACING.md, marginBottom: SPACING.xs, marginHorizontal: SPACING.lg },
+});
