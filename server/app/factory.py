@@ -18,7 +18,7 @@ from app.extensions import compress, db, mail, migrate, socketio
 from app.locks import LOCK_BIND_KEY
 from app.logs import init_logging
 from app.rate_limits import limiter
-from app.registry import BLUEPRINTS
+from app.registry import BLUEPRINTS, COMMAND_GROUPS
 
 MAX_BODY_BYTES = 64 * 1024
 REDIS_TIMEOUT_SECONDS = 1
@@ -42,6 +42,8 @@ def create_app(overrides: dict[str, Any] | None = None, clock: Clock = get_syste
     init_api(app)
     init_socketio(app, settings)
     init_http_layer(app, settings)
+    for command_group in COMMAND_GROUPS:
+        app.cli.add_command(command_group)
     return app
 
 

@@ -13,7 +13,8 @@ from app.models.project import Contact, Permit, Project
 from app.models.sync import SyncChange, SyncCounter
 from app.sql import match_any
 from app.sync.collection import Collection
-from app.sync.entities import AGENCIES, COLLECTIONS, PROJECT_COLLECTIONS
+from app.sync.entities import COLLECTIONS, PROJECT_COLLECTIONS
+from app.sync.entities.accounts import AGENCIES
 from app.sync.tracking import PendingChanges, get_pending_changes
 
 ACCESS_LOCK_ID = 1
