@@ -64,5 +64,5 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   header: { flexDirection: "row", alignItems: "center", padding: spacing.sm },
   title: { flex: 1, paddingLeft: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  footer: { gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
 }));

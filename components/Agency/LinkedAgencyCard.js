@@ -1,0 +1,65 @@
+import { StyleSheet, View } from "react-native";
+
+import { useAgencyLinking } from "../../hooks/useAgencyLinking";
+import { useAgencyUnlinking } from "../../hooks/useAgencyUnlinking";
+import { useNow } from "../../hooks/useNow";
+import { SPACING } from "../../styles";
+import { getFreshnessLabel, getLinkDisplay, needsRelink } from "../../utils/agencyLinkStatus";
+import { getErrorMessage } from "../../utils/errorMessages";
+import FieldError from "../Form/FieldError";
+import AppText from "../ui/AppText";
+import Badge from "../ui/Badge";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import TitleRow from "../ui/TitleRow";
+
+/** A linked agency with its status and freshness, Unlink, and Re-link when that is needed. */
+export default function LinkedAgencyCard({ agency, link }) {
+  const now = useNow();
+  const linking = useAgencyLinking();
+  const unlinking = useAgencyUnlinking(agency);
+  const errorMessage = unlinking.error ? getErrorMessage(unlinking.error) : linking.errorMessage;
+
+  return (
+    <Card>
+      <View>
+        <TitleRow title={agency.name}>
+          <Badge {...getLinkDisplay(link)} />
+        </TitleRow>
+        <View style={styles.details}>
+          <AppText variant="caption" color="textSecondary" style={styles.caption}>
+            {`${agency.jurisdiction}\n${getFreshnessLabel(link, now)}`}
+          </AppText>
+          <Button
+            variant="dangerLink"
+            label="Unlink"
+            accessibilityLabel={`Unlink ${agency.name}`}
+            isLoading={unlinking.isPending}
+            onPress={unlinking.unlink}
+          />
+        </View>
+      </View>
+      {needsRelink(link) && (
+        <Button
+          variant="secondary"
+          icon="link"
+          label="Re-link agency"
+          accessibilityLabel={`Re-link agency, ${agency.name}`}
+          isLoading={linking.linkingAgencyId !== null}
+          onPress={() => linking.linkAgency(agency.id)}
+        />
+      )}
+      <FieldError message={errorMessage} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    marginBottom: -SPACING.xs,
+  },
+  caption: { flex: 1 },
+});

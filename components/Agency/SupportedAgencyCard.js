@@ -1,0 +1,43 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { SPACING, useTheme } from "../../styles";
+import FieldError from "../Form/FieldError";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import IconCircle from "../ui/IconCircle";
+
+/** An agency that can be linked. onLink gets its id. */
+export default function SupportedAgencyCard({ agency, isLinking, errorMessage, onLink }) {
+  const { colors } = useTheme();
+
+  return (
+    <Card
+      accessibilityLabel={`Link ${agency.name}, ${agency.jurisdiction}`}
+      aria-busy={isLinking}
+      onPress={() => onLink(agency.id)}
+    >
+      <View style={styles.row}>
+        <IconCircle icon="business" size={40} />
+        <View style={styles.texts}>
+          <AppText variant="heading">{agency.name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {agency.jurisdiction}
+          </AppText>
+        </View>
+        {isLinking ? (
+          <ActivityIndicator color={colors.primary} />
+        ) : (
+          <AppText variant="label" color="primary">
+            {errorMessage ? "Try again" : "Link"}
+          </AppText>
+        )}
+      </View>
+      <FieldError message={errorMessage} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  texts: { flex: 1 },
+});

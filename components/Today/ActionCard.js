@@ -1,0 +1,24 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../styles";
+import Card from "../ui/Card";
+import Touchable from "../ui/Touchable";
+
+/** Card with two controls: leading and children form one button, and action goes below them. */
+export default function ActionCard({ accessibilityLabel, leading, action, onPress, children }) {
+  return (
+    <Card style={styles.card}>
+      <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
+        {leading}
+        <View style={styles.content}>{children}</View>
+      </Touchable>
+      {action}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
+  content: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,73 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import Icon from "../components/ui/Icon";
+import { ROUTES } from "../constants/routes";
+import { useNotificationTaps } from "../hooks/useNotificationTaps";
+import { useUnreadCount } from "../hooks/useUnreadCount";
+import InspectionsScreen from "../screens/InspectionsScreen";
+import MessagesScreen from "../screens/MessagesScreen";
+import ProjectsScreen from "../screens/ProjectsScreen";
+import { useTheme } from "../styles";
+
+const Tab = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 99;
+
+function createTabOptions(label, icon) {
+  return {
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} size={24} style={{ color }} />
+    ),
+  };
+}
+
+function createUnreadOptions(unreadCount) {
+  if (unreadCount === 0) return {};
+  return {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: `Messages, ${unreadCount} unread`,
+  };
+}
+
+export default function TabNavigator() {
+  const { colors, fonts, textVariants } = useTheme();
+  const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
+  useNotificationTaps();
+
+  const screenOptions = {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.textSecondary,
+    tabBarLabelPosition: "below-icon",
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: textVariants.badge,
+    tabBarBadgeStyle: { fontFamily: fonts.semibold, fontSize: 11 },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+  };
+
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      <Tab.Screen
+        name={ROUTES.PROJECTS}
+        component={ProjectsScreen}
+        options={createTabOptions("Projects", "business")}
+      />
+      <Tab.Screen
+        name={ROUTES.INSPECTIONS}
+        component={InspectionsScreen}
+        options={createTabOptions("Inspections", "clipboard")}
+      />
+      <Tab.Screen
+        name={ROUTES.MESSAGES}
+        component={MessagesScreen}
+        options={{
+          ...createTabOptions("Messages", "chatbubbles"),
+          ...createUnreadOptions(unreadCount),
+        }}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,31 @@
+import { formatAge } from "./syncLabels";
+
+const LINK_STATE_DISPLAYS = {
+  linked: { label: "Linked", icon: "checkmark-circle", tone: "success" },
+  importing: { label: "Importing", icon: "cloud-download", tone: "primary" },
+  stale: { label: "Not responding", icon: "warning", tone: "warning" },
+  expired: { label: "Expired", icon: "alert-circle", tone: "danger" },
+  revoked: { label: "Revoked", icon: "alert-circle", tone: "danger" },
+};
+
+/** True when the link gets no new data and allows no writes until the user signs in again. */
+export function needsRelink(link) {
+  return link.status !== "active";
+}
+
+/** Returns "linked", "importing", "stale", "expired" or "revoked". */
+export function getLinkState(link) {
+  if (needsRelink(link)) return link.status;
+  if (link.syncErrorCode) return "stale";
+  return link.lastSyncAt ? "linked" : "importing";
+}
+
+/** Returns {label, icon, tone}. */
+export function getLinkDisplay(link) {
+  return LINK_STATE_DISPLAYS[getLinkState(link)];
+}
+
+/** Returns how fresh the agency's data is, such as "Updated 5 minutes ago". */
+export function getFreshnessLabel(link, now) {
+  return link.lastSyncAt ? `Updated ${formatAge(link.lastSyncAt, now)}` : "No projects read yet";
+}

@@ -1,0 +1,47 @@
+/** Text of a project row. A summary is the result of summarizeProject. */
+import pluralize from "pluralize";
+
+import { formatRelativeDate } from "./dates";
+import { getTimeLabel } from "./inspectionSchedule";
+import { getStatusDisplay, isUnsent } from "./inspectionStatus";
+import { PROJECT_STATUS_LABELS } from "./projectSummary";
+
+const CALENDAR_ICON = { icon: "calendar-outline", color: "primary" };
+const UNSENT_ICON = { icon: "cloud-upload", color: "warning" };
+const OVERDUE_ICON = { icon: "time", color: "warning" };
+
+/** Returns "City of Alder · 2 permits", followed by the status unless that is open. */
+export function getProjectCaption({ project, agency, permits }) {
+  const parts = [
+    agency.name,
+    pluralize("permit", permits.length, true),
+    project.status !== "open" && PROJECT_STATUS_LABELS[project.status],
+  ];
+  return parts.filter(Boolean).join(" · ");
+}
+
+function getWhenLabel({ inspection, date }, agency, today) {
+  if (!date) return "No date yet";
+  const hasTime = date === today && inspection.status !== "requested";
+  const timeLabel = hasTime ? getTimeLabel(inspection, agency) : null;
+  return [formatRelativeDate(date, today), timeLabel].filter(Boolean).join(", ");
+}
+
+/**
+ * Returns {when, what, icon, color} for the first open visit from today on, else for the last other
+ * one. what gives the status of any visit that is not booked, so that it cannot pass for a booking.
+ */
+export function getNextVisitLabels({ agency, openVisits }, today) {
+  const visit = openVisits.find(({ date }) => date >= today) ?? openVisits.at(-1);
+  if (!visit) return { when: null, what: "Nothing booked", ...CALENDAR_ICON };
+
+  const { inspection, date } = visit;
+  const when = getWhenLabel(visit, agency, today);
+  const statusText = `${inspection.type}, ${getStatusDisplay(inspection).label.toLowerCase()}`;
+  if (isUnsent(inspection)) return { when, what: statusText, ...UNSENT_ICON };
+  if (date && date < today) {
+    return { when, what: `${inspection.type}, no result yet`, ...OVERDUE_ICON };
+  }
+  const isBooked = inspection.status === "scheduled" && !inspection.pendingAction;
+  return { when, what: isBooked ? inspection.type : statusText, ...CALENDAR_ICON };
+}
