@@ -1,9 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { ignoreError, waitForDelay } from "../promises";
-import { selectAgencyLinks } from "../selectors/agencies";
 import { selectUnreadCount } from "../selectors/messages";
 import { selectProjectGraphs } from "../selectors/projectGraphs";
+import { selectProjectSummaries } from "../selectors/projectSummaries";
 import { selectCurrentUser, selectIsCacheLoaded } from "../selectors/session";
 import { registerNotifications, updateBadge, updateReminders } from "../thunks/notifications";
 import { saveFirstProjectIds } from "../thunks/projects";
@@ -11,7 +11,6 @@ import { watchState } from "./watchState";
 
 const DEBOUNCE_MS = 300;
 
-const selectHasAgencyLinks = (state) => selectAgencyLinks(state).length > 0;
 const selectBadgeCount = (state) => (selectIsCacheLoaded(state) ? selectUnreadCount(state) : null);
 
 /** Changes whenever the reminders or the order of the projects may change; null until loaded. */
@@ -27,7 +26,7 @@ export function startDeviceUpdates(store, context) {
   async function handleProjectInputs(inputs, signal) {
     await waitForDelay(DEBOUNCE_MS, signal);
     if (inputs !== null && !signal.aborted) {
-      const projectIds = inputs.graphs.map(({ project }) => project.id);
+      const projectIds = selectProjectSummaries(getState()).map(({ project }) => project.id);
       await Promise.all([updateReminders(context), saveFirstProjectIds(context, projectIds)]);
     }
   }
@@ -39,14 +38,16 @@ export function startDeviceUpdates(store, context) {
     }
   }
 
+  async function registerIfPermitted() {
+    // The prompt is left to enableNotifications, which a screen dispatches with an explanation.
+    if ((await services.pushGateway.getPermission()) === "granted") {
+      await registerNotifications(context);
+    }
+  }
+
+  registerIfPermitted().catch(ignoreError);
   services.backgroundSync.register().catch(ignoreError);
   return [
-    // The permission prompt waits until there is an agency to be notified about.
-    watchState(
-      store,
-      selectHasAgencyLinks,
-      (hasLinks) => hasLinks && registerNotifications(context),
-    ),
     watchState(store, selectBadgeCount, (count) => count !== null && updateBadge(context)),
     watchState(store, selectProjectInputs, handleProjectInputs),
     services.appState.subscribe(handleAppState),

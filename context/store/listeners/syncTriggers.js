@@ -3,7 +3,7 @@ import { replayOutbox, RETRY_DELAYS_MS } from "../outbox/sender";
 import { OUTBOX_KINDS } from "../outboxKinds";
 import { ignoreError, waitForDelay } from "../promises";
 import { selectIsImportingAgency } from "../selectors/agencies";
-import { selectIsOnline, selectIsSyncing } from "../selectors/session";
+import { selectIsOnline } from "../selectors/session";
 import { runSync } from "../thunks/sync";
 import { watchState } from "./watchState";
 
@@ -20,6 +20,10 @@ function selectSyncDelayMs(state) {
   }
   if (failureCount > 0) {
     return RETRY_DELAYS_MS[failureCount - 1] ?? OUTAGE_INTERVAL_MS;
+  }
+  if (!state.network.isServerReachable) {
+    // One request got no response. A sync tells whether the whole connection is dead.
+    return 0;
   }
   return selectIsImportingAgency(state) ? IMPORT_INTERVAL_MS : FALLBACK_INTERVAL_MS;
 }
@@ -38,15 +42,6 @@ export function startSyncTriggers(store, context) {
       });
       signal.addEventListener("abort", closeSocket);
       requestSync();
-    }
-  }
-
-  async function handleOnlineState(isOnline) {
-    if (isOnline) {
-      await replayOutbox(context);
-    } else if (getState().network.isConnected && !selectIsSyncing(getState())) {
-      // One request got no response. A sync tells whether the whole connection is dead.
-      await runSync(context);
     }
   }
 
@@ -71,7 +66,7 @@ export function startSyncTriggers(store, context) {
 
   return [
     watchState(store, (state) => state.network.isConnected, handleConnectivity),
-    watchState(store, selectIsOnline, handleOnlineState),
+    watchState(store, selectIsOnline, (isOnline) => isOnline && replayOutbox(context)),
     watchState(store, selectSyncDelayMs, syncAfterDelay),
     services.appState.subscribe(handleAppState),
   ];

@@ -59,10 +59,11 @@ export async function updateReminders({ getState, services, session }) {
   }
 }
 
-/** Registers for notifications, which may show the system's permission prompt. */
+/** Registers for notifications, prompting if needed. Resolves with whether they are permitted. */
 export async function registerNotifications(context) {
-  const { services } = context;
-  await services.pushGateway.register(await ensureInstallationId(services));
-  await context.session.cacheLoad;
+  const { services, session } = context;
+  const isGranted = await services.pushGateway.register(await ensureInstallationId(services));
+  await session.cacheLoad;
   await Promise.all([updateBadge(context), updateReminders(context)]);
+  return isGranted;
 }

@@ -9,6 +9,7 @@ import { connectivityChanged } from "../slices/network";
 import { sessionEnded, sessionRestoreFailed, sessionStarted } from "../slices/session";
 import { createSessionThunk, openUserSession } from "../userSession";
 import { loadFirstProjects, loadWholeCache } from "./cache";
+import { registerNotifications } from "./notifications";
 import { writeThroughServer } from "./sync";
 
 function createPublicClient(getState, { apiUrl }) {
@@ -121,6 +122,11 @@ export function deleteAccount() {
     await deleteUser(session.sendRequest);
     await dispatch(endSession({ wasExpired: false }));
   });
+}
+
+/** Shows the system's notification prompt if it is due. Resolves with whether it was granted. */
+export function enableNotifications() {
+  return createSessionThunk(registerNotifications);
 }
 
 /**
