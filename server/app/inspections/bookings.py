@@ -13,7 +13,7 @@ WINDOW_LABELS = {"am": "Morning (AM)", "pm": "Afternoon (PM)", "any": "Any time"
 
 
 def build_comment(inspection: Inspection, window: str, notes: str | None) -> str:
-    """The agency has no field for the window or for a phone's extension, so staff read them here."""
+    """The agency has no field for the window or a phone extension, so staff read them here."""
     lines = [f"Preferred time: {WINDOW_LABELS[window]}"]
     if inspection.site_contact_name:
         lines.append(
