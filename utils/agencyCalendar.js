@@ -13,6 +13,14 @@ import {
 
 export const MAX_DAYS_AHEAD = 30;
 
+const DAY_LABELS = {
+  date_closed: "Closed",
+  date_cutoff_passed: "Too late",
+  date_too_far: "Too far",
+  date_too_soon: "Too soon",
+  date_unavailable: "Full",
+};
+
 function findClosure(date, agency) {
   return agency.closedDates.find((closure) => closure.date === date);
 }
@@ -54,13 +62,37 @@ export function getDateErrorCode(date, { agency, now, availableDates }) {
   return null;
 }
 
-/** Returns {date, errorCode} for each day from tomorrow to MAX_DAYS_AHEAD. */
+function listDatesInRange(instant, agency) {
+  return listDates(addDays(getLocalDate(instant, agency.timezone), 1), MAX_DAYS_AHEAD);
+}
+
+/** Returns {date, errorCode, label}; label is "Open" or a word for why date is not. */
+export function getBookingDay(date, calendar) {
+  const errorCode = getDateErrorCode(date, calendar);
+  return { date, errorCode, label: DAY_LABELS[errorCode] ?? "Open" };
+}
+
+/** Returns getBookingDay for each day from tomorrow to MAX_DAYS_AHEAD. */
 export function listBookingDays(calendar) {
-  const tomorrow = addDays(getLocalDate(calendar.now, calendar.agency.timezone), 1);
-  return listDates(tomorrow, MAX_DAYS_AHEAD).map((date) => ({
-    date,
-    errorCode: getDateErrorCode(date, calendar),
-  }));
+  const dates = listDatesInRange(calendar.now, calendar.agency);
+  return dates.map((date) => getBookingDay(date, calendar));
+}
+
+/**
+ * Returns the dates that every lookup, {dates, fetchedAt}, allows, or null when none has a
+ * calendar. A cached lookup says nothing about days that were out of range when it was fetched.
+ */
+export function intersectAvailableDates(lookups, { agency, now }) {
+  const calendars = lookups.filter((lookup) => lookup?.dates);
+  if (calendars.length === 0) return null;
+
+  return calendars.reduce(
+    (commonDates, { dates, fetchedAt }) => {
+      const lastKnownDate = listDatesInRange(fetchedAt, agency).at(-1);
+      return commonDates.filter((date) => date > lastKnownDate || dates.includes(date));
+    },
+    listDatesInRange(now, agency),
+  );
 }
 
 /** Returns the first date that can be requested, or null when there is none. */

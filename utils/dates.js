@@ -50,6 +50,20 @@ export function listDates(startDate, dayCount) {
   return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
 
+/** Returns the "YYYY-MM" month of date, moved by monthCount months. */
+export function getMonth(date, monthCount = 0) {
+  return moment.utc(date).add(monthCount, "months").format("YYYY-MM");
+}
+
+/** Returns the weeks of a "YYYY-MM" month, Sunday first, with null for days of other months. */
+export function listMonthWeeks(month) {
+  const firstDate = `${month}-01`;
+  const firstSunday = addDays(firstDate, -(getIsoWeekday(firstDate) % 7));
+  return Array.from({ length: 6 }, (_, index) => listDates(addDays(firstSunday, index * 7), 7))
+    .map((week) => week.map((date) => (date.startsWith(month) ? date : null)))
+    .filter((week) => week.some(Boolean));
+}
+
 /** Formats date with a moment pattern, such as "ddd" or "MMMM YYYY". */
 export function formatDateAs(date, pattern) {
   return moment.utc(date).format(pattern);

@@ -4,13 +4,14 @@ import { getOverdueTimestamp } from "./inspectionGroups";
 import { getAttemptTimestamp, getInspectionDate, getVisitBounds } from "./inspectionSchedule";
 import { isDraft, isOpen, isRefused } from "./inspectionStatus";
 
-const UPCOMING_SECTION_TITLES = {
+/** In the order of the Upcoming list. */
+const SECTION_TITLES = {
   refused: "Not booked",
   overdue: "Waiting for a result",
   today: "Today",
   tomorrow: "Tomorrow",
   later: "Later",
-  undated: "No date yet",
+  undated: "No date",
   drafts: "Drafts",
 };
 
@@ -26,6 +27,7 @@ export function createListEntry({ inspection, permit, project, agency }) {
   const visitBounds = isOpen(inspection) ? getVisitBounds(inspection, agency) : null;
   return {
     key: inspection.id,
+    listName: isOpen(inspection) ? "upcoming" : inspection.status,
     inspection,
     permit,
     project,
@@ -75,6 +77,12 @@ function createHeaderRow(title) {
   return { key: `header:${title}`, title };
 }
 
+function sortEntries(entries, direction) {
+  return [...entries].sort(
+    (first, second) => direction * (first.sortTimestamp - second.sortTimestamp),
+  );
+}
+
 function getUpcomingSection({ inspection, date, overdueTimestamp }, today, now) {
   if (isRefused(inspection)) return "refused";
   if (isDraft(inspection)) return "drafts";
@@ -85,34 +93,34 @@ function getUpcomingSection({ inspection, date, overdueTimestamp }, today, now) 
   return ["today", "tomorrow"][daysAhead] ?? "later";
 }
 
-/** Returns header rows ({key, title}) and entries for open inspections and drafts. */
-export function listUpcomingRows(entries, todayByAgencyId, now) {
-  const sections = entries.map((entry) =>
-    getUpcomingSection(entry, todayByAgencyId[entry.agency.id], now),
-  );
-  return Object.entries(UPCOMING_SECTION_TITLES).flatMap(([section, title]) => {
-    const sectionEntries = entries.filter((_, index) => sections[index] === section);
-    return sectionEntries.length > 0 ? [createHeaderRow(title), ...sectionEntries] : [];
-  });
-}
-
-function getPastSectionTitle(date, today) {
-  if (!date) return "No date";
-  return date === today ? "Today" : formatDateAs(date, "MMMM YYYY");
-}
-
-/** Returns header rows and entries, by month, for entries that are sorted newest first. */
-export function listPastRows(entries, todayByAgencyId) {
+/** Returns the Map of entries by getSection(entry), each list in the order of entries. */
+function groupBySection(entries, getSection) {
   const entriesBySection = new Map();
   for (const entry of entries) {
-    const isToday = entry.date === todayByAgencyId[entry.agency.id];
-    const section = isToday ? "today" : entry.date?.slice(0, 7);
+    const section = getSection(entry);
     if (!entriesBySection.has(section)) entriesBySection.set(section, []);
     entriesBySection.get(section).push(entry);
   }
-  return [...entriesBySection.values()].flatMap((sectionEntries) => {
-    const [{ date, agency }] = sectionEntries;
-    const title = getPastSectionTitle(date, todayByAgencyId[agency.id]);
-    return [createHeaderRow(title), ...sectionEntries];
-  });
+  return entriesBySection;
+}
+
+/** Returns header rows ({key, title}) and entries, soonest first, for open inspections and drafts. */
+export function listUpcomingRows(entries, todayByAgencyId, now) {
+  const entriesBySection = groupBySection(sortEntries(entries, 1), (entry) =>
+    getUpcomingSection(entry, todayByAgencyId[entry.agency.id], now),
+  );
+  return Object.entries(SECTION_TITLES)
+    .filter(([section]) => entriesBySection.has(section))
+    .flatMap(([section, title]) => [createHeaderRow(title), ...entriesBySection.get(section)]);
+}
+
+/** Returns header rows and entries, newest first: today's, then those of each month. */
+export function listPastRows(entries, todayByAgencyId) {
+  const entriesBySection = groupBySection(sortEntries(entries, -1), ({ date, agency }) =>
+    date === todayByAgencyId[agency.id] ? "today" : (date?.slice(0, 7) ?? "undated"),
+  );
+  return [...entriesBySection].flatMap(([section, sectionEntries]) => [
+    createHeaderRow(SECTION_TITLES[section] ?? formatDateAs(section, "MMMM YYYY")),
+    ...sectionEntries,
+  ]);
 }

@@ -40,6 +40,13 @@ export function isDraft(inspection) {
   return inspection.status === "draft" && !isRefused(inspection);
 }
 
+/** True when the agency cannot have the request, so it can still be edited or discarded. */
+export function isEditable(inspection) {
+  return (
+    inspection.status === "draft" || Boolean(inspection.isQueued && !inspection.wasTransmitted)
+  );
+}
+
 /** True for a completed visit that has to be repeated. */
 export function needsReinspection(inspection) {
   return inspection.status === "completed" && ["fail", "partial"].includes(inspection.result);
@@ -86,6 +93,13 @@ export function getCancelAvailability(inspection, now) {
 export function getRescheduleAvailability(inspection, now) {
   const { isReschedulable, rescheduleDeadlineAt } = inspection;
   return getAvailability(inspection, isReschedulable, rescheduleDeadlineAt, now);
+}
+
+/** True when a booking exists but one of availabilities needs a call to the agency. */
+export function isChangeRestricted(availabilities) {
+  return Object.values(availabilities).some(
+    ({ state }) => state === "closed" || state === "forbidden",
+  );
 }
 
 /** Returns the requested or scheduled inspection that blocks another request of its type. */

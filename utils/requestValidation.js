@@ -3,6 +3,7 @@ import { findOpenRequest } from "./inspectionStatus";
 import { isPermitBookable } from "./permitProgress";
 
 export const MAX_NOTES_LENGTH = 500;
+const MAX_NAME_LENGTH = 100;
 const MIN_PHONE_DIGITS = 7;
 const MAX_PHONE_DIGITS = 15;
 const PHONE_EXTENSION_PATTERN = /(?:extension|ext\.?|x|#)\s*\d+\s*$/i;
@@ -28,6 +29,12 @@ export function getTypeErrorCode({ id, type }, { permit, inspections }) {
   return findOpenRequest(otherInspections, permit.id, type) ? "duplicate_request" : null;
 }
 
+function getNameErrorCode(name) {
+  const length = countCharacters(name);
+  if (length === 0) return "required";
+  return length > MAX_NAME_LENGTH ? "too_long" : null;
+}
+
 function getPermitErrorCode(permit) {
   if (!permit) return "required";
   return isPermitBookable(permit) ? null : "permit_not_bookable";
@@ -43,7 +50,7 @@ export function validateRequest(request, context) {
     permitId: getPermitErrorCode(context.permit),
     type: context.permit && getTypeErrorCode(request, context),
     preferredDate: preferredDate ? getDateErrorCode(preferredDate, context) : "required",
-    siteContactName: countCharacters(request.siteContactName) === 0 && "required",
+    siteContactName: getNameErrorCode(request.siteContactName),
     siteContactPhone: !isValidPhone(request.siteContactPhone) && "invalid_phone",
     notes: countCharacters(request.notes) > MAX_NOTES_LENGTH && "too_long",
   };

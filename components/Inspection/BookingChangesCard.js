@@ -1,0 +1,46 @@
+import { isChangeRestricted } from "../../utils/inspectionStatus";
+import { describeAvailability } from "../../utils/inspectionSummary";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import ButtonRow from "./ButtonRow";
+
+/** The deadlines of a booking, with Cancel while it is allowed and Call once something is not. */
+export default function BookingChangesCard({
+  availability,
+  agency,
+  isCancelling,
+  onCancel,
+  onCall,
+}) {
+  const { cancel, reschedule } = availability;
+  if (cancel.state === "inapplicable") return null;
+
+  const isRestricted = isChangeRestricted(availability);
+  const sentences = [
+    describeAvailability("reschedule", reschedule, agency),
+    describeAvailability("cancel", cancel, agency),
+    isRestricted && `Call ${agency.name} if you need a change.`,
+  ];
+
+  return (
+    <Card title="Change of plans">
+      {sentences.filter(Boolean).map((sentence) => (
+        <AppText key={sentence} variant="bodySmall" color="textSecondary">
+          {sentence}
+        </AppText>
+      ))}
+      <ButtonRow
+        buttons={[
+          isRestricted &&
+            agency.phone && { label: "Call agency", icon: "call-outline", onPress: onCall },
+          cancel.state === "allowed" && {
+            label: "Cancel inspection",
+            variant: "danger",
+            isLoading: isCancelling,
+            onPress: onCancel,
+          },
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { View } from "react-native";
+
+import { createThemedStyles, useTheme } from "../../styles";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+
+const DOT_SIZE = 10;
+const DOT_OFFSET = 5;
+
+/** steps come from listTimelineSteps. */
+export default function TimelineCard({ steps }) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  if (steps.length === 0) return null;
+
+  return (
+    <Card title="Timeline">
+      <View>
+        {steps.map(({ label, tone, timeLabel, detail }, index) => {
+          const isLast = index === steps.length - 1;
+          return (
+            <View key={index} accessible style={styles.step}>
+              <View style={styles.rail}>
+                <View style={[styles.dot, { backgroundColor: tones[tone].text }]} />
+                {!isLast && <View style={styles.line} />}
+              </View>
+              <View style={[styles.texts, !isLast && styles.spacedTexts]}>
+                <AppText variant="label" style={styles.label}>
+                  {label}
+                  {detail ? (
+                    <AppText variant="bodySmall" color="textSecondary">{` ${detail}`}</AppText>
+                  ) : null}
+                </AppText>
+                <AppText variant="caption" color="textSecondary">
+                  {timeLabel}
+                </AppText>
+              </View>
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  step: { flexDirection: "row", gap: spacing.cardGap },
+  rail: { alignItems: "center", paddingTop: DOT_OFFSET },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
+  line: { flex: 1, width: 2, marginBottom: -DOT_OFFSET, backgroundColor: colors.primaryBorder },
+  texts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  spacedTexts: { paddingBottom: spacing.cardGap },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native";
+
+import { MAX_BAR_FONT_SCALE } from "../../styles";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import Footer from "../ui/Footer";
+import Notice from "../ui/Notice";
+
+/** Submit button, disabled while there is a blocker, which is shown above it. */
+export default function SubmitFooter({ label, blocker, errorMessage, isPending, onSubmit }) {
+  return (
+    <Footer>
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      {blocker && !errorMessage ? (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.caption}
+        >
+          {blocker}
+        </AppText>
+      ) : null}
+      <Button
+        label={label}
+        accessibilityHint={blocker}
+        isDisabled={Boolean(blocker)}
+        isLoading={isPending}
+        onPress={onSubmit}
+      />
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { textAlign: "center" } });

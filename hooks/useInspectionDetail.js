@@ -1,0 +1,65 @@
+import { useSelector } from "react-redux";
+
+import { selectPermitInspections } from "../context/store/selectors/inspections";
+import { selectIsOnline } from "../context/store/selectors/session";
+import { getLocalDate } from "../utils/dates";
+import { compareAttempts } from "../utils/inspectionSchedule";
+import {
+  getCancelAvailability,
+  getRescheduleAvailability,
+  isDraft,
+  isEditable,
+  isOpen,
+  needsReinspection,
+} from "../utils/inspectionStatus";
+import { getStatusSummary } from "../utils/inspectionSummary";
+import { listTimelineSteps } from "../utils/inspectionTimeline";
+import { getLatestResultsByType, isPermitBookable } from "../utils/permitProgress";
+import { useNow } from "./useNow";
+
+/** Returns "edit", "reschedule", "reinspect", "rebook" or null. attempts share type and permit. */
+function getMainAction({ inspection, permit }, attempts, availability) {
+  if (isEditable(inspection)) return "edit";
+  if (availability.reschedule.state === "allowed") return "reschedule";
+
+  const isTypeRequestable =
+    isPermitBookable(permit) &&
+    permit.allowedInspectionTypes.includes(inspection.type) &&
+    !attempts.some(isOpen) &&
+    getLatestResultsByType(attempts).get(inspection.type) !== "pass";
+  if (!isTypeRequestable) return null;
+  if (needsReinspection(inspection)) return "reinspect";
+  return inspection.status === "cancelled" ? "rebook" : null;
+}
+
+/** Returns what Inspection Detail shows for graph. batchIds were submitted in the same form. */
+export function useInspectionDetail(graph, batchIds = []) {
+  const { inspection, permit, agency } = graph;
+  const now = useNow();
+  const isOnline = useSelector(selectIsOnline);
+  const inspections = useSelector((state) => selectPermitInspections(state, permit.id));
+
+  const today = getLocalDate(now, agency.timezone);
+  const attempts = inspections
+    .filter(
+      (attempt) =>
+        attempt === inspection || (attempt.type === inspection.type && !isDraft(attempt)),
+    )
+    .sort(compareAttempts);
+  const attemptIndex = attempts.indexOf(inspection);
+  const availability = {
+    cancel: getCancelAvailability(inspection, now),
+    reschedule: getRescheduleAvailability(inspection, now),
+  };
+
+  return {
+    today,
+    availability,
+    summary: getStatusSummary(graph, { now, isOnline }),
+    timelineSteps: listTimelineSteps(inspection, agency, today),
+    mainAction: getMainAction(graph, attempts, availability),
+    earlierAttempts: attempts.slice(0, attemptIndex).reverse(),
+    laterAttempts: attempts.slice(attemptIndex + 1),
+    batchInspections: inspections.filter(({ id }) => id !== inspection.id && batchIds.includes(id)),
+  };
+}

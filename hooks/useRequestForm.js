@@ -1,0 +1,100 @@
+import { useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import { useServices } from "../context/ServicesContext";
+import { selectCurrentUser } from "../context/store/selectors/session";
+import {
+  discardInspection,
+  submitInspectionRequests,
+} from "../context/store/thunks/inspectionRequests";
+import { getEarliestDate } from "../utils/agencyCalendar";
+import { isDraft } from "../utils/inspectionStatus";
+import { checkRequestForm, getInitialValues, sortTypes } from "../utils/requestForm";
+import { useAvailableDates } from "./useAvailableDates";
+import { useRequestDraft } from "./useRequestDraft";
+
+/** State and actions of the request form, for the route's params on the project of projectGraph. */
+export function useRequestForm(projectGraph, params) {
+  const { agency, permits } = projectGraph;
+  const dispatch = useDispatch();
+  const { createId, haptics } = useServices();
+  const user = useSelector(selectCurrentUser);
+  const [id] = useState(() => params.draftId ?? createId());
+  const [enteredValues, setEnteredValues] = useState(() =>
+    getInitialValues(params, projectGraph, user),
+  );
+  const [isEdited, setIsEdited] = useState(false);
+  const { scheduleDraft, flushDraft, hasSaveFailed } = useRequestDraft(id);
+  const { permitId, types } = enteredValues;
+  const { calendar, availabilityStatus, recheckDate } = useAvailableDates({
+    agency,
+    permitId,
+    types,
+  });
+
+  const permit = permits.find((candidate) => candidate.id === permitId);
+  const inspections = projectGraph.inspections.filter((row) => row.permitId === permitId);
+  const savedRequest = projectGraph.inspections.find((row) => row.id === id);
+  const suggestedDate = params.reinspectionOfId ? getEarliestDate(calendar) : null;
+  const values = { ...enteredValues, preferredDate: enteredValues.preferredDate ?? suggestedDate };
+
+  function changeValues(changes) {
+    const nextValues = { ...values, ...changes };
+    setEnteredValues(nextValues);
+    setIsEdited(true);
+    scheduleDraft(nextValues);
+  }
+
+  /** Choosing the first permit is not yet worth a draft. */
+  function changePermit(nextPermitId) {
+    if (!permit) setEnteredValues({ ...enteredValues, permitId: nextPermitId });
+    else if (nextPermitId !== permitId) changeValues({ permitId: nextPermitId, types: [] });
+  }
+
+  function toggleType(type) {
+    const otherTypes = types.filter((selectedType) => selectedType !== type);
+    changeValues({ types: types.includes(type) ? otherTypes : [...types, type] });
+  }
+
+  /** Resolves with one inspection id per type, or with null when the date is no longer open. */
+  async function submitRequests() {
+    // Pins a suggested date, so that the check below cannot move it.
+    setEnteredValues(values);
+    await flushDraft();
+    if (!(await recheckDate(values.preferredDate))) {
+      haptics.notifyError();
+      return null;
+    }
+    const requests = types.map((type, index) => ({
+      ...values,
+      type,
+      id: index === 0 ? id : undefined,
+    }));
+    const inspectionIds = await dispatch(submitInspectionRequests(requests));
+    haptics.notifySuccess();
+    return inspectionIds;
+  }
+
+  async function discardRequest() {
+    await flushDraft();
+    await dispatch(discardInspection(id));
+  }
+
+  return {
+    values,
+    permit,
+    typeOptions: permit ? sortTypes(permit, inspections) : [],
+    calendar,
+    availabilityStatus,
+    ...(permit && checkRequestForm(id, values, { ...calendar, permit, inspections })),
+    savedRequest,
+    otherDraft: params.draftId || isEdited ? undefined : projectGraph.inspections.find(isDraft),
+    // A queued request keeps its place in the outbox, so edits to it are not stored as a draft.
+    hasUnsavedEdits: hasSaveFailed || (isEdited && savedRequest?.status === "requested"),
+    changeValues,
+    changePermit,
+    toggleType,
+    submitRequests,
+    discardRequest,
+  };
+}

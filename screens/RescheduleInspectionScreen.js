@@ -1,0 +1,102 @@
+import AgencyLinkNotice from "../components/Agency/AgencyLinkNotice";
+import DateField from "../components/Request/DateField";
+import SubmitFooter from "../components/Request/SubmitFooter";
+import WindowField from "../components/Request/WindowField";
+import AppText from "../components/ui/AppText";
+import Card from "../components/ui/Card";
+import DetailHeader from "../components/ui/DetailHeader";
+import LabelValueRow from "../components/ui/LabelValueRow";
+import MissingRecord from "../components/ui/MissingRecord";
+import Notice from "../components/ui/Notice";
+import OfflineBanner from "../components/ui/OfflineBanner";
+import Screen from "../components/ui/Screen";
+import { useAsyncAction } from "../hooks/useAsyncAction";
+import { useInspectionGraph } from "../hooks/useInspectionGraph";
+import { usePhoneCall } from "../hooks/usePhoneCall";
+import { useRescheduleForm } from "../hooks/useRescheduleForm";
+import { formatDate } from "../utils/dates";
+import { getErrorMessage } from "../utils/errorMessages";
+import { getInspectionDate, getTimeLabel } from "../utils/inspectionSchedule";
+import { describeAvailability } from "../utils/inspectionSummary";
+import { getProjectTitle } from "../utils/projectSummary";
+
+const TITLE = "Reschedule";
+
+function CurrentBookingCard({ inspection, agency }) {
+  const date = getInspectionDate(inspection, agency);
+
+  return (
+    <Card title={inspection.status === "requested" ? "Current request" : "Current booking"}>
+      <LabelValueRow label="Date" value={date ? formatDate(date) : "Not set"} />
+      <LabelValueRow label="Time" value={getTimeLabel(inspection, agency) ?? "Not set"} />
+      <AppText variant="caption" color="textSecondary">
+        {`This stands if ${agency.name} can’t take the new date.`}
+      </AppText>
+    </Card>
+  );
+}
+
+function RescheduleForm({ graph, onDone }) {
+  const { inspection, project, agency, link } = graph;
+  const callPhone = usePhoneCall();
+  const { values, availability, changeValues, ...form } = useRescheduleForm(graph);
+  const submission = useAsyncAction(async () => {
+    if (await form.submitReschedule()) onDone();
+  });
+  const isAllowed = availability.state === "allowed";
+  const deadlineText = describeAvailability("reschedule", availability, agency);
+
+  const header = (
+    <>
+      <DetailHeader title={TITLE} subtitle={`${inspection.type} · ${getProjectTitle(project)}`} />
+      <OfflineBanner />
+    </>
+  );
+  const footer = (
+    <SubmitFooter
+      label={
+        values.preferredDate ? `Move to ${formatDate(values.preferredDate)}` : "Move inspection"
+      }
+      blocker={link?.status === "active" ? form.blocker : `Re-link ${agency.name} to reschedule`}
+      errorMessage={submission.error && getErrorMessage(submission.error)}
+      isPending={submission.isPending}
+      onSubmit={submission.run}
+    />
+  );
+
+  return (
+    <Screen isScrollable header={header} footer={footer}>
+      <AgencyLinkNotice agency={agency} link={link} />
+      <CurrentBookingCard inspection={inspection} agency={agency} />
+      {deadlineText && (
+        <Notice
+          tone={isAllowed ? "primary" : "warning"}
+          message={deadlineText}
+          actionLabel={!isAllowed && agency.phone ? "Call agency" : undefined}
+          onAction={() => callPhone(agency.phone)}
+        />
+      )}
+      <DateField
+        label="New date"
+        calendar={form.calendar}
+        availabilityStatus={form.availabilityStatus}
+        value={values.preferredDate}
+        onChange={(preferredDate) => changeValues({ preferredDate })}
+      />
+      <WindowField
+        agency={agency}
+        value={values.window}
+        onChange={(window) => changeValues({ window })}
+      />
+    </Screen>
+  );
+}
+
+export default function RescheduleInspectionScreen({ navigation, route }) {
+  const graph = useInspectionGraph(route.params.inspectionId);
+  if (!graph) return <MissingRecord title={TITLE} noun="inspection" />;
+
+  return (
+    <RescheduleForm graph={graph} onDone={() => navigation.isFocused() && navigation.goBack()} />
+  );
+}
