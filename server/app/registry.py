@@ -13,6 +13,8 @@ from app.health import blueprint as health_blueprint
 from app.inspections.routes import blueprint as inspections_blueprint
 from app.live import handlers  # noqa: F401 (the import registers the socket's handlers)
 from app.messages.routes import blueprint as messages_blueprint
+from app.polling.routes import blueprint as polling_blueprint
+from app.projects.routes import blueprint as projects_blueprint
 from app.sync.routes import blueprint as sync_blueprint
 
 MINUTE_SECONDS = 60
@@ -23,6 +25,8 @@ BLUEPRINTS: list[Blueprint] = [
     auth_blueprint,
     agencies_blueprint,
     sync_blueprint,
+    polling_blueprint,
+    projects_blueprint,
     inspections_blueprint,
     messages_blueprint,
     attachments_blueprint,
@@ -38,6 +42,7 @@ TASK_MODULES: list[str] = [
     "app.attachments.tasks",
     "app.inspections.tasks",
     "app.notifications.tasks",
+    "app.polling.tasks",
 ]
 
 
@@ -55,4 +60,5 @@ def get_beat_intervals(settings: Settings) -> dict[str, float]:
         "app.attachments.tasks.prune_attachments": 6 * HOUR_SECONDS,
         "app.notifications.tasks.enqueue_due_mails": MINUTE_SECONDS,
         "app.notifications.tasks.prune_notifications": HOUR_SECONDS,
+        "app.polling.tasks.enqueue_due_polls": 1,
     }

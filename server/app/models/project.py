@@ -23,9 +23,8 @@ class Project(UuidPrimaryKey, Base):
     __table_args__ = (UniqueConstraint("agency_id", "external_id"),)
 
     agency_id: Mapped[str] = create_foreign_key("agencies.id", index=False)
-    # The grouping key: a parent record id or a normalized address.
+    # The grouping key: "record:" and a record id, or "address:" and a normalized address.
     external_id: Mapped[str]
-    has_parent_record: Mapped[bool] = mapped_column(default=False)
     address: Mapped[str | None]
     city: Mapped[str | None]
     state: Mapped[str | None]

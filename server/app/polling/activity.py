@@ -47,7 +47,7 @@ def load_activities(permit_ids: Iterable[UUID]) -> defaultdict[UUID, Activity]:
         )
         .group_by(Inspection.permit_id)
     )
-    return defaultdict(Activity, {permit_id: Activity(*values) for permit_id, *values in rows})
+    return defaultdict(Activity, {row[0]: Activity(*row[1:]) for row in rows})
 
 
 def get_local_date(instant: SQLColumnExpression[datetime | None]) -> SQLColumnExpression[date]:

@@ -45,7 +45,7 @@ def update_inspection_types(permit: Permit, inspection_types: Listing[Inspection
 
 
 def estimate_expiry_date(permit: Permit, last_passed_date: date | None) -> date | None:
-    """A permit lapses the agency's validity period after its issue or its last passed inspection."""
+    """The agency's validity period runs from the permit's issue or last passed inspection."""
     validity_days = permit.agency.permit_validity_days
     start_date = max(filter(None, (permit.issued_date, last_passed_date)), default=None)
     if permit.status not in BOOKABLE_PERMIT_STATUSES or not validity_days or start_date is None:

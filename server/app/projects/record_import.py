@@ -113,7 +113,7 @@ def save_records(
     db.session.add_all(permits)
 
     granted_ids = grant_access(link, permits)
-    project_ids = set()
+    project_ids: set[UUID] = set()
     for permit in permits:
         previous = previous_sources[permit.id]
         if permit.id in granted_ids or get_contact_sources(permit) != previous:
