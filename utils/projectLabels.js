@@ -4,7 +4,7 @@ import pluralize from "pluralize";
 import { formatRelativeDate } from "./dates";
 import { getTimeLabel } from "./inspectionSchedule";
 import { getStatusDisplay, isUnsent } from "./inspectionStatus";
-import { PROJECT_STATUS_LABELS } from "./projectSummary";
+import { getNextVisit, PROJECT_STATUS_LABELS } from "./projectSummary";
 
 const CALENDAR_ICON = { icon: "calendar-outline", color: "primary" };
 const UNSENT_ICON = { icon: "cloud-upload", color: "warning" };
@@ -28,15 +28,15 @@ function getWhenLabel({ inspection, date }, agency, today) {
 }
 
 /**
- * Returns {when, what, icon, color} for the first open visit from today on, else for the last other
- * one. what gives the status of any visit that is not booked, so that it cannot pass for a booking.
+ * Returns {when, what, icon, color} for the project's next visit. what gives the status of a visit
+ * that is not booked, so that it cannot pass for a booking.
  */
-export function getNextVisitLabels({ agency, openVisits }, today) {
-  const visit = openVisits.find(({ date }) => date >= today) ?? openVisits.at(-1);
+export function getNextVisitLabels(summary, today) {
+  const visit = getNextVisit(summary, today);
   if (!visit) return { when: null, what: "Nothing booked", ...CALENDAR_ICON };
 
   const { inspection, date } = visit;
-  const when = getWhenLabel(visit, agency, today);
+  const when = getWhenLabel(visit, summary.agency, today);
   const statusText = `${inspection.type}, ${getStatusDisplay(inspection).label.toLowerCase()}`;
   if (isUnsent(inspection)) return { when, what: statusText, ...UNSENT_ICON };
   if (date && date < today) {

@@ -91,3 +91,8 @@ export function summarizeProject({ project, agency, isLinkExpired, permits, insp
 export function compareSummaries(first, second) {
   return first.sortKey < second.sortKey ? -1 : 1;
 }
+
+/** Returns the first open {inspection, date} from today on, else the last overdue one, else null. */
+export function getNextVisit({ openVisits }, today) {
+  return openVisits.find(({ date }) => date >= today) ?? openVisits.at(-1) ?? null;
+}
