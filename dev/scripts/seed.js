@@ -1,4 +1,5 @@
 const testLogins = require("../testLogins.json");
+const { seedConversations } = require("./seedConversations");
 
 async function seedLogin(stack, login) {
   const session = await stack.signIn(login);
@@ -15,6 +16,12 @@ async function seedLogin(stack, login) {
 async function seedTestLogins(stack) {
   const logins = testLogins.filter((login) => login.linkedAgencyIds.length > 0);
   const sessions = await Promise.all(logins.map((login) => seedLogin(stack, login)));
+  const getSession = (email) => sessions.find(({ user }) => user.authSubject === email);
+  await seedConversations(
+    stack.control,
+    getSession("sam@example.com"),
+    getSession("priya@example.com"),
+  );
   await Promise.all(sessions.map((session) => session.signOut()));
 }
 

@@ -97,6 +97,7 @@ def serialize_inspection(record: Record, inspection: Inspection) -> Json:
         "resultType": result_type or None,
         "category": CATEGORIES[inspection.state],
         **_serialize_event(agency, "request", inspection.requested_at),
+        **_serialize_event(agency, "submit", inspection.requested_at),
         **_serialize_schedule(agency, inspection),
         **_serialize_event(agency, "completed", inspection.completed_at),
         "inspectorId": inspection.inspector_id,
