@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from email.header import Header
 from typing import Any
 
 from flask import current_app, render_template
@@ -26,15 +27,19 @@ class VerifiedConnection(Connection):
         return host
 
 
-def format_subject(subject: str) -> str:
-    """Return subject on one line, with nothing that a mail client decodes as an encoded word."""
-    return " ".join(subject.split()).replace("=?", "= ?")
+def encode_subject(subject: str) -> str:
+    """Return the header value that a mail client shows as subject, on one line."""
+    line = " ".join(subject.split())
+    if line.isascii() and "=?" not in line:
+        return line
+    # Flask-Mail's own encoding is folded a second time when sent, which drops spaces.
+    return Header(line, "utf-8", header_name="Subject").encode(maxlinelen=76, linesep="\r\n")
 
 
 def send_mail(recipient: str, subject: str, template_name: str, **context: Any) -> None:
     """Send templates/mail/<template_name>.html and .txt, or raise MailDeliveryError."""
     message = Message(
-        subject=format_subject(subject),
+        subject=encode_subject(subject),
         recipients=[recipient],
         body=render_template(f"mail/{template_name}.txt", **context),
         html=render_template(f"mail/{template_name}.html", **context),

@@ -91,12 +91,10 @@ def format_booking_time(inspection: Inspection) -> str | None:
 def describe_inspection_event(inspection: Inspection, kind: NotificationKind) -> Wording:
     if kind == "result":
         return describe_result(inspection)
-    booking_time = format_booking_time(inspection)
     if kind in ("scheduled", "moved"):
-        inspector = f" with {inspection.inspector_name}" if inspection.inspector_name else ""
-        detail = f"{'Now' if kind == 'moved' else 'On'} {booking_time}{inspector}."
-        return Wording(f"{kind.capitalize()}: {inspection.type}", detail if booking_time else "")
+        return describe_booking(inspection, is_moved=kind == "moved")
 
+    booking_time = format_booking_time(inspection)
     subject = f"{inspection.type} on {booking_time}" if booking_time else inspection.type
     if kind == "cancelled":
         is_declined = any(entry["event"] == "declined" for entry in inspection.timeline[-1:])
@@ -104,6 +102,16 @@ def describe_inspection_event(inspection: Inspection, kind: NotificationKind) ->
         return Wording(heading, inspection.cancellation_reason or NO_REASON, "warning")
     explanation = REFUSAL_EXPLANATIONS.get(inspection.refusal_code or "", NO_REASON)
     return Wording(f"Not booked: {subject}", inspection.refusal_reason or explanation, "danger")
+
+
+def describe_booking(inspection: Inspection, is_moved: bool) -> Wording:
+    heading = f"{'Moved' if is_moved else 'Scheduled'}: {inspection.type}"
+    booking_time = format_booking_time(inspection)
+    if inspection.scheduled_at is None:
+        request = f"Requested for {booking_time}. " if booking_time else ""
+        return Wording(heading, f"{request}The agency hasn’t confirmed a date.", "warning")
+    inspector = f" with {inspection.inspector_name}" if inspection.inspector_name else ""
+    return Wording(heading, f"{'Now' if is_moved else 'On'} {booking_time}{inspector}.")
 
 
 def describe_result(inspection: Inspection) -> Wording:
