@@ -8,7 +8,6 @@ import { connectivity } from "./connectivity";
 import { deepLinks } from "./deepLinks";
 import { createExternalApps } from "./externalApps";
 import { haptics } from "./haptics";
-import { location } from "./location";
 
 /** Returns the services whose libraries load on every platform that Expo targets. */
 export function createPortableServices({ apiUrl }) {
@@ -20,7 +19,6 @@ export function createPortableServices({ apiUrl }) {
     connectivity,
     appState,
     agencySignIn,
-    location,
     ...createExternalApps(Linking),
     deepLinks,
     haptics,

@@ -7,6 +7,7 @@ import { backgroundSync } from "./backgroundSync";
 import { calendar } from "./calendar";
 import { confirmAction } from "./confirmAction";
 import { createPortableServices } from "./createPortableServices";
+import { location } from "./location";
 import { photos } from "./photos";
 import { createPushGateway } from "./PushGateway";
 import { sharing } from "./sharing";
@@ -72,6 +73,7 @@ export function createServices({ apiUrl }) {
     tokenStorage,
     pushGateway: createPushGateway(),
     backgroundSync,
+    location,
     photos,
     calendar,
     sharing,

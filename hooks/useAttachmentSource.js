@@ -1,15 +1,18 @@
 import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
+import { useServices } from "../context/ServicesContext";
 import { selectIsOnline } from "../context/store/selectors/session";
 import { getAttachmentSource } from "../context/store/thunks/messages";
 
 /**
  * Returns the expo-image source of an attachment, and a status of "loading", "loaded" or "failed".
- * An unsent attachment is read from its local uri. A failed one is requested again on reconnect.
+ * One with isLocal is read from the device. A failed one is requested again on reconnect.
  */
-export function useAttachmentSource({ id, uri }, isThumbnail) {
+export function useAttachmentSource({ id, isLocal }, isThumbnail) {
   const dispatch = useDispatch();
+  const { photos } = useServices();
+  const uri = isLocal ? photos.getUri({ id }) : null;
   const isOnline = useSelector(selectIsOnline);
   const [{ source, status }, setImage] = useState({ source: null, status: "loading" });
   const setStatus = (nextStatus) => setImage((image) => ({ ...image, status: nextStatus }));

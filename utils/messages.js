@@ -9,6 +9,14 @@ export function isPhotoWithinLimits({ byteCount, width, height }) {
   return byteCount <= MAX_PHOTO_BYTE_COUNT && width * height <= MAX_PHOTO_PIXEL_COUNT;
 }
 
+/** Returns a message's attachments, with isLocal set on those that the outbox still holds. */
+export function listAttachments({ attachments, photos = [] }) {
+  return attachments.map((attachment) => ({
+    ...attachment,
+    isLocal: photos.some(({ id }) => id === attachment.id),
+  }));
+}
+
 /** Returns "Today", "Yesterday" or "Friday, Jan 8". */
 function formatDayLabel(date, today) {
   const relativeLabel = ["Today", "Yesterday"][getDayDifference(date, today)];

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { createThemedStyles } from "../../styles";
 import { formatTime } from "../../utils/dates";
-import { getDeliveryLabel } from "../../utils/messages";
+import { getDeliveryLabel, listAttachments } from "../../utils/messages";
 import AppText from "../ui/AppText";
 import AttachmentGrid from "./AttachmentGrid";
 import FailedMessageActions from "./FailedMessageActions";
@@ -12,7 +12,8 @@ import FailedMessageActions from "./FailedMessageActions";
 function MessageBubble({ message, dayLabel, threadGraph, onOpenPhoto, onRetry, onDiscard }) {
   const styles = useStyles();
   const { agency, recipient, ownContactId } = threadGraph;
-  const { body, attachments, state } = message;
+  const { body, state } = message;
+  const attachments = listAttachments(message);
   const isOwn = message.senderId === ownContactId;
   const timeLabel = formatTime(message.sentAt, agency.timezone);
 

@@ -2,6 +2,7 @@ import { createPortableServices } from "../../gateways/createPortableServices";
 import { createExternalApps } from "../../gateways/externalApps";
 import { createFakePushGateway } from "../gateways/createFakePushGateway";
 import { fakePhotos, fakeTokenStorage } from "./fakes/browserStorage";
+import { fakeLocation } from "./fakes/fakeLocation";
 import FakeMapView from "./fakes/FakeMapView";
 import FakePagerView from "./fakes/FakePagerView";
 import FakeSafeAreaProvider from "./fakes/FakeSafeAreaProvider";
@@ -44,6 +45,7 @@ export function createPreviewServices({ apiUrl, startTime, hasMap }) {
     tokenStorage: fakeTokenStorage,
     pushGateway: createFakePushGateway(),
     backgroundSync: { defineTask() {}, async register() {}, async unregister() {} },
+    location: fakeLocation,
     photos: fakePhotos,
     calendar: { addEvent },
     sharing: { shareText: ({ title, message }) => showHandoff(title, message) },
