@@ -9,7 +9,6 @@ export const selectAgencies = createSelector([(state) => state.entities.agencies
   listRows(table).sort((first, second) => first.name.localeCompare(second.name)),
 );
 export const selectAgenciesById = createSelector([selectAgencies], (rows) => indexBy(rows));
-export const selectAgency = (state, agencyId) => selectAgenciesById(state)[agencyId];
 
 export const selectAgencyLinks = createSelector(
   [(state) => state.entities.agencyLinks, selectAgenciesById],

@@ -3,20 +3,13 @@ import { createSelector } from "@reduxjs/toolkit";
 import { OUTBOX_KINDS } from "../outboxKinds";
 import { createStableSelector, EMPTY_LIST, memoizeByReference } from "./memoize";
 import { createOutboxSelector, selectMessageDrafts } from "./outbox";
-import {
-  createProjectChildrenSelector,
-  selectContactsById,
-  selectProjectChild,
-  selectProjectChildren,
-} from "./projects";
+import { createProjectChildrenSelector, selectContactsById, selectProjectChild } from "./projects";
 import { selectUserId } from "./session";
 import { overlayMessages } from "./unsentEdits";
 
 /** Every thread, also those without a message yet. */
 export const selectThreads = createProjectChildrenSelector("threads");
 export const selectThread = (state, threadId) => selectProjectChild(state, "threads", threadId);
-export const selectProjectThreads = (state, projectId) =>
-  selectProjectChildren(state, "threads", projectId);
 
 const sortBySentAt = memoizeByReference((messages) =>
   messages

@@ -58,14 +58,6 @@ export function selectProjectGraph(state, projectId) {
   return project && selectGraphBuilder(state)(project);
 }
 
-export const selectProjectInspections = (state, projectId) =>
-  selectProjectGraph(state, projectId)?.inspections ?? EMPTY_LIST;
-
-/** Every inspection. This is rebuilt on any change; prefer deriving from selectProjectGraphs. */
-export const selectInspections = createSelector([selectProjectGraphs], (graphs) =>
-  graphs.flatMap((graph) => graph.inspections),
-);
-
 const createInspectionGraph = memoizeByReference((inspection, permit, project, agency, link) => ({
   inspection,
   permit,

@@ -51,12 +51,9 @@ export function createProjectChildrenSelector(collection) {
 export const selectPermits = createProjectChildrenSelector("permits");
 export const selectPermitsById = createSelector([selectPermits], (rows) => indexBy(rows));
 export const selectPermit = (state, permitId) => selectProjectChild(state, "permits", permitId);
-export const selectProjectPermits = (state, projectId) =>
-  selectProjectChildren(state, "permits", projectId);
 
 export const selectContacts = createProjectChildrenSelector("contacts");
 export const selectContactsById = createSelector([selectContacts], (rows) => indexBy(rows));
-export const selectContact = (state, contactId) => selectProjectChild(state, "contacts", contactId);
 export const selectProjectContacts = (state, projectId) =>
   selectProjectChildren(state, "contacts", projectId);
 

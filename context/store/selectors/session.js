@@ -18,7 +18,6 @@ export const selectIsOnline = (state) =>
 
 /** False for a moment after a cold start, while the store holds only the first projects. */
 export const selectIsCacheLoaded = (state) => state.sync.isCacheLoaded;
-export const selectIsSyncing = (state) => state.sync.isSyncing;
 
 /** The ISO instant of this phone's last complete sync, or null before the first. */
 export const selectLastSyncedAt = (state) => state.sync.lastSyncedAt;

@@ -24,6 +24,9 @@ export function loadFirstProjects(context) {
 
 /** Loads the whole cache, after yielding so that the first projects can be rendered. */
 export async function loadWholeCache(context) {
-  await waitForDelay(0, context.session.signal);
+  // In the background nothing renders, and Android may suspend timers.
+  if (context.services.appState.getIsActive()) {
+    await waitForDelay(0, context.session.signal);
+  }
   await loadCache(context, true);
 }

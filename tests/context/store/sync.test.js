@@ -12,6 +12,7 @@ import { syncChanges } from "../../../context/store/thunks/sync";
 import { createFakeServices } from "../../support/createFakeServices";
 import { buildAccount, buildInspection, buildPermit, buildProject } from "../../support/entities";
 import { createSyncResponse } from "../../support/fakeServer";
+import { holdTimers } from "../../support/heldTimers";
 import { waitForState } from "../../support/startApp";
 import { seedSession } from "../../support/storedSession";
 import { REQUEST, startSignedInApp, syncPage } from "./support";
@@ -110,6 +111,17 @@ test("concurrent syncs share at most two runs", async () => {
   await Promise.all(Array.from({ length: 10 }, () => app.dispatch(syncChanges())));
 
   expect(server.getRequests("GET /sync").length - previousCount).toBe(2);
+});
+
+test("without a socket, a change arrives with the next minute's sync", async () => {
+  const timers = holdTimers([60_000]);
+  const { app, server } = await startSignedInApp();
+  scriptPages(server, { latest: { changes: { inspections: [buildInspection()] } } });
+
+  await timers.fire(60_000);
+
+  const inspection = await app.waitFor((state) => selectInspection(state, "inspection-1"));
+  expect(inspection.type).toBe("Framing");
 });
 
 test("one changed inspection leaves the other projects referentially equal", async () => {
