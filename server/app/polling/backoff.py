@@ -11,8 +11,10 @@ from app.clients.accela import (
     AccelaError,
     ForbiddenError,
     NotFoundError,
+    NotSentError,
     RateLimitedError,
     RefusedError,
+    UnknownOutcomeError,
 )
 from app.clock import get_now
 from app.config import get_settings
@@ -30,6 +32,8 @@ AGENCY_REFUSED = "agency_refused"
 
 # Accela answers 400 for some records that the account may not read.
 DENIAL_ERRORS = (ForbiddenError, NotFoundError, RefusedError)
+# Failures that concern the whole agency, not one account or record.
+OUTAGE_ERRORS = (NotSentError, UnknownOutcomeError, RateLimitedError)
 # After this many failures in a row, all of the agency's users are told that it is down.
 OUTAGE_FAILURE_COUNT = 3
 MAX_BACKOFF_EXPONENT = 16

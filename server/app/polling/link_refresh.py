@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm.exc import ObjectDeletedError
 
 from app.agencies.connections import LinkExpiredError
-from app.clients.accela import AccelaError, NotSentError, RateLimitedError, UnknownOutcomeError
+from app.clients.accela import AccelaError
 from app.clock import get_now
 from app.config import get_settings
 from app.extensions import db
@@ -18,6 +18,7 @@ from app.models.project import Permit, PermitAccess
 from app.polling.backoff import (
     AGENCY_REFUSED,
     AGENCY_UNAVAILABLE,
+    OUTAGE_ERRORS,
     is_agency_paused,
     is_transient_failure,
     record_agency_failure,
@@ -29,9 +30,6 @@ from app.projects.record_import import import_link_records
 from app.transactions import commit
 
 logger = logging.getLogger(__name__)
-
-# Failures that concern the whole agency, not one account.
-OUTAGE_ERRORS = (NotSentError, UnknownOutcomeError, RateLimitedError)
 
 
 def claim_due_link(agency_id: str) -> UUID | None:

@@ -9,14 +9,15 @@ from sqlalchemy import select
 
 from app.agencies.connections import LinkExpiredError, call_with_link
 from app.clients.accela import AccelaError, TokenExpiredError
+from app.config import get_settings
 from app.extensions import db
 from app.locks import hold_available_record_locks
 from app.models.agency import AgencyLink
 from app.models.project import PermitAccess
 from app.polling.backoff import (
     DENIAL_ERRORS,
+    OUTAGE_ERRORS,
     is_agency_paused,
-    is_transient_failure,
     raise_on_rate_limit,
     record_agency_failure,
     record_agency_success,
@@ -34,7 +35,7 @@ Readers = dict[UUID, list[UUID]]
 
 
 def poll_agency_permits(agency_id: str, permit_ids: Sequence[UUID]) -> bool:
-    """Poll permit_ids, and return whether agency_id could be read. What is left stays due."""
+    """Poll permit_ids, and return whether agency_id could be read. The scheduler takes the rest."""
     for start_index in range(0, len(permit_ids), POLL_BATCH_SIZE):
         if is_agency_paused(agency_id):
             request_polls(permit_ids[start_index:])
@@ -44,7 +45,8 @@ def poll_agency_permits(agency_id: str, permit_ids: Sequence[UUID]) -> bool:
             poll_batch(agency_id, permit_ids[start_index : start_index + POLL_BATCH_SIZE])
         except AccelaError as error:
             record_agency_failure(agency_id, error)
-            request_polls(permit_ids[start_index:])
+            # Not at once: a record that always fails would keep its whole agency paused.
+            request_polls(permit_ids[start_index:], get_settings().poll_retry_seconds)
             commit()
             return False
     return True
@@ -114,5 +116,6 @@ def raise_on_outage(snapshots: Sequence[Snapshot]) -> None:
     """A batch succeeds as a whole even when the agency behind Accela's gateway fails each call."""
     raise_on_rate_limit(result for snapshot in snapshots for result in snapshot.results)
     results = [snapshot.inspections for snapshot in snapshots]
-    if all(map(is_transient_failure, results)) and isinstance(results[0], AccelaError):
-        raise results[0]
+    errors = [result for result in results if isinstance(result, OUTAGE_ERRORS)]
+    if errors and len(errors) == len(results):
+        raise errors[0]

@@ -2,9 +2,10 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
 from app.clients.accela.values import normalize_words
@@ -14,29 +15,56 @@ from app.models.project import Contact, Permit, PermitAccess, PermitContact
 from app.models.user import User
 from app.projects.contact_rules import Contractor, list_contractors
 from app.sql import match_any
-from app.sync.tracking import record_access_changes
+from app.sync.tracking import record_changes
+
+
+class Inspector(NamedTuple):
+    """An inspector on a permit. external_id is None if the agency gives only the name."""
+
+    permit: Permit
+    external_id: str | None
+    name: str
+
+    @property
+    def contact_key(self) -> tuple[UUID, str]:
+        return self.permit.project_id, self.external_id or f"name:{normalize_words(self.name)}"
 
 
 def ensure_inspector_contact(permit: Permit, external_id: str | None, name: str) -> Contact:
-    """Return the inspector's contact, after putting it on permit. The caller commits."""
-    identity = {
-        "project_id": permit.project_id,
-        "role": "inspector",
-        "external_id": external_id or f"name:{normalize_words(name)}",
-    }
-    # Two permits of one project can be updated at once, so both inserts tolerate a conflict.
-    db.session.execute(insert(Contact).values(name=name, **identity).on_conflict_do_nothing())
-    contact = db.session.scalars(select(Contact).filter_by(**identity)).one()
-    contact.name = name
-    is_new_on_permit = db.session.scalar(
-        insert(PermitContact)
-        .values(permit_id=permit.id, contact_id=contact.id)
-        .on_conflict_do_nothing()
-        .returning(PermitContact.contact_id)
+    inspector = Inspector(permit, external_id, name)
+    return ensure_inspector_contacts([inspector])[inspector]
+
+
+def ensure_inspector_contacts(inspectors: Collection[Inspector]) -> dict[Inspector, Contact]:
+    """Return each inspector's contact, after putting it on their permit. The caller commits."""
+    if not inspectors:
+        return {}
+    names_by_key = {inspector.contact_key: inspector.name for inspector in inspectors}
+    # Two workers can insert the same rows at once: sorted, and tolerating a conflict, both succeed.
+    db.session.execute(
+        insert(Contact).on_conflict_do_nothing(),
+        [
+            {"project_id": project_id, "role": "inspector", "external_id": key, "name": name}
+            for (project_id, key), name in sorted(names_by_key.items())
+        ],
     )
-    if is_new_on_permit:
-        record_access_changes([permit.project_id])
-    return contact
+    is_listed = tuple_(Contact.project_id, Contact.external_id).in_(names_by_key)
+    contacts_by_key = {
+        (contact.project_id, contact.external_id): contact
+        for contact in db.session.scalars(
+            select(Contact).filter_by(role="inspector").where(is_listed)
+        )
+    }
+    for key, name in names_by_key.items():
+        contacts_by_key[key].name = name
+
+    contacts = {inspector: contacts_by_key[inspector.contact_key] for inspector in inspectors}
+    added_contact_ids = db.session.scalars(
+        insert(PermitContact).on_conflict_do_nothing().returning(PermitContact.contact_id),
+        [{"permit_id": item.permit.id, "contact_id": contacts[item].id} for item in contacts],
+    )
+    record_changes(Contact, added_contact_ids)
+    return contacts
 
 
 def move_inspector_contacts(project_ids: Collection[UUID]) -> None:

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from app.polling import snapshot_updates
+from app.polling.backoff import is_agency_paused
 from app.transactions import commit
 from tests.factories import create_user
 from tests.sync_helpers import list_values, run_due_reads, run_link_refresh
@@ -144,3 +145,17 @@ def test_record_that_cannot_be_saved_blocks_no_other(
     run_link_refresh(link)
 
     assert list_values(client, "inspections", "type") == ["Roof"]
+
+
+def test_record_that_always_fails_does_not_pause_its_agency(
+    accela_fake, link, record, permit, clock
+):
+    accela_fake.add_fault("refusal", record_id=record.id, count=None)
+
+    for _ in range(3):
+        clock.advance(seconds=60)
+        run_due_reads()
+
+    assert not is_agency_paused("riverton")
+    assert link.sync_error_code is None
+    assert accela_fake.call_counts["list_inspections"] == 3
