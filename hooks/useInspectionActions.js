@@ -11,6 +11,10 @@ import { getErrorMessage } from "../utils/errorMessages";
 import { createCalendarEvent, formatResultText } from "../utils/inspectionExport";
 import { getProjectTitle } from "../utils/projectSummary";
 
+const OFFLINE_CANCEL_MESSAGE =
+  "You’re offline, so this inspection wasn’t cancelled. Try again with signal.";
+const OFFLINE_RESCHEDULE_MESSAGE =
+  "You’re offline, so this inspection wasn’t moved. Try again with signal.";
 const CALENDAR_FEEDBACK = {
   saved: { tone: "success", message: "Added to your calendar." },
   denied: {
@@ -30,21 +34,26 @@ export function useInspectionActions(graph) {
   const [feedback, setFeedback] = useState(null);
   const [isCancelling, setIsCancelling] = useState(false);
 
-  function showError(error) {
+  function showFailure(message) {
     haptics.notifyError();
-    setFeedback({ tone: "danger", message: getErrorMessage(error) });
+    setFeedback({ tone: "danger", message });
   }
 
   /** Wraps an async action so that its result, or its error, becomes the feedback. */
   function withFeedback(action) {
-    return (...parameters) => {
+    return async (...parameters) => {
       setFeedback(null);
-      return action(...parameters).then((result) => result && setFeedback(result), showError);
+      try {
+        const result = await action(...parameters);
+        if (result) setFeedback(result);
+      } catch (error) {
+        showFailure(getErrorMessage(error));
+      }
     };
   }
 
   async function cancelBooking() {
-    if (!isOnline) return showError({ code: "cancel_offline" });
+    if (!isOnline) return showFailure(OFFLINE_CANCEL_MESSAGE);
     const isConfirmed = await confirmAction({
       title: `Cancel ${inspection.type}?`,
       message: `${agency.name} will release this booking at ${getProjectTitle(project)}.`,
@@ -59,7 +68,7 @@ export function useInspectionActions(graph) {
   }
 
   async function openReschedule() {
-    if (!isOnline) return showError({ code: "reschedule_offline" });
+    if (!isOnline) return showFailure(OFFLINE_RESCHEDULE_MESSAGE);
     navigation.navigate(ROUTES.RESCHEDULE_INSPECTION, { inspectionId });
   }
 

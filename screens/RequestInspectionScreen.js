@@ -64,7 +64,7 @@ function RequestForm({ projectGraph, params, navigation }) {
 
   const submission = useAsyncAction(async () => {
     const inspectionIds = await form.submitRequests();
-    if (!inspectionIds) return;
+    if (!inspectionIds || !navigation.isFocused()) return;
     isFinishedRef.current = true;
     showInspections(navigation, inspectionIds);
   });
@@ -115,7 +115,7 @@ function RequestForm({ projectGraph, params, navigation }) {
         />
       )}
       {form.permit ? (
-        <RequestFields form={form} permits={permits} />
+        <RequestFields form={form} permits={permits} isSubmitting={submission.isPending} />
       ) : (
         <PermitChoices permits={permits} onSelect={form.changePermit} />
       )}

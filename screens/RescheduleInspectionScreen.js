@@ -39,12 +39,17 @@ function CurrentBookingCard({ inspection, agency }) {
 function RescheduleForm({ graph, onDone }) {
   const { inspection, project, agency, link } = graph;
   const callPhone = usePhoneCall();
-  const { values, availability, changeValues, ...form } = useRescheduleForm(graph);
+  const { values, availability, ...form } = useRescheduleForm(graph);
   const submission = useAsyncAction(async () => {
     if (await form.submitReschedule()) onDone();
   });
   const isAllowed = availability.state === "allowed";
   const deadlineText = describeAvailability("reschedule", availability, agency);
+
+  function changeValues(changes) {
+    submission.clearError();
+    form.changeValues(changes);
+  }
 
   const header = (
     <>

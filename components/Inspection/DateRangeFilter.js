@@ -4,36 +4,47 @@ import { DATE_PRESETS, getDateRangeLabel } from "../../utils/inspectionList";
 import BottomSheet from "../Modal/BottomSheet";
 import MonthCalendar from "../Request/MonthCalendar";
 import Button from "../ui/Button";
-import FilterChip from "../ui/FilterChip";
+import Chip from "../ui/Chip";
+import ChipRow from "../ui/ChipRow";
+import FilterPill from "../ui/FilterPill";
 
-const CURRENT_RANGE = "current";
-const NEW_RANGE = "new";
+const PRESET_RANGES = [null, ...DATE_PRESETS.map(({ value }) => ({ preset: value }))];
 
-function DateRangeSheet({ today, onApply, onClose }) {
-  const [pickedDates, setPickedDates] = useState([]);
+function DateRangeSheet({ value, isUpcoming, today, onSelect, onClose }) {
+  const [pickedDates, setPickedDates] = useState(
+    value?.startDate ? [value.startDate, value.endDate] : [],
+  );
   const [startDate, endDate = startDate] = [...pickedDates].sort();
-  const dateRange = startDate && { startDate, endDate };
-
-  function handleApply() {
-    onApply(dateRange);
-    onClose();
-  }
+  const pickedRange = startDate && { startDate, endDate };
 
   return (
     <BottomSheet
       isVisible
-      title="First and last day"
+      title="Date"
       onClose={onClose}
       footer={
         <Button
-          label={dateRange ? `Show ${getDateRangeLabel(dateRange)}` : "Tap the first day"}
-          isDisabled={!dateRange}
-          onPress={handleApply}
+          label={
+            pickedRange ? `Show ${getDateRangeLabel(pickedRange)}` : "Tap a first and last day"
+          }
+          isDisabled={!pickedRange}
+          onPress={() => onSelect(pickedRange)}
         />
       }
     >
+      <ChipRow>
+        {PRESET_RANGES.map((range) => (
+          <Chip
+            key={range?.preset ?? "any"}
+            role="radio"
+            label={getDateRangeLabel(range, isUpcoming)}
+            isSelected={!pickedRange && range?.preset === value?.preset}
+            onPress={() => onSelect(range)}
+          />
+        ))}
+      </ChipRow>
       <MonthCalendar
-        initialDate={today}
+        initialDate={startDate ?? today}
         getDayState={(date) => ({
           isSelected: pickedDates.includes(date),
           isHighlighted: date > startDate && date < endDate,
@@ -49,36 +60,30 @@ function DateRangeSheet({ today, onApply, onClose }) {
 
 /** Filter whose value is null, {preset} or {startDate, endDate}. */
 export default function DateRangeFilter({ value, isUpcoming, today, onChange }) {
-  const [isPickingRange, setIsPickingRange] = useState(false);
-  const getLabel = (dateRange) => getDateRangeLabel(dateRange, isUpcoming);
-  const options = [
-    { value: null, label: getLabel(null) },
-    ...DATE_PRESETS.map((preset) => ({
-      value: preset.value,
-      label: getLabel({ preset: preset.value }),
-    })),
-    ...(value?.startDate ? [{ value: CURRENT_RANGE, label: getLabel(value) }] : []),
-    { value: NEW_RANGE, label: "Choose dates…" },
-  ];
+  const [isOpen, setIsOpen] = useState(false);
 
-  function handleChange(optionValue) {
-    if (optionValue === NEW_RANGE) {
-      setIsPickingRange(true);
-    } else if (optionValue !== CURRENT_RANGE) {
-      onChange(optionValue && { preset: optionValue });
-    }
+  function handleSelect(dateRange) {
+    onChange(dateRange);
+    setIsOpen(false);
   }
 
   return (
     <>
-      <FilterChip
+      <FilterPill
         title="Date"
-        options={options}
-        value={value && (value.preset ?? CURRENT_RANGE)}
-        onChange={handleChange}
+        label={getDateRangeLabel(value, isUpcoming)}
+        isActive={value !== null}
+        isOpen={isOpen}
+        onPress={() => setIsOpen(true)}
       />
-      {isPickingRange && (
-        <DateRangeSheet today={today} onApply={onChange} onClose={() => setIsPickingRange(false)} />
+      {isOpen && (
+        <DateRangeSheet
+          value={value}
+          isUpcoming={isUpcoming}
+          today={today}
+          onSelect={handleSelect}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -15,8 +15,7 @@ import InspectionStatusBadge from "./InspectionStatusBadge";
 
 function getTimeText(inspection, agency) {
   if (inspection.status === "completed" || inspection.status === "cancelled") return null;
-  const arrivalLabel = getArrivalLabel(inspection, agency);
-  return arrivalLabel ? `Arriving ${arrivalLabel}` : getTimeLabel(inspection, agency);
+  return getTimeLabel(inspection, agency);
 }
 
 function getCaption({ inspection, agency, project, permit }) {
@@ -38,12 +37,15 @@ function InspectionCard({ inspection, agency, project, permit, today, onPress, s
   const date = getInspectionDate(inspection, agency);
   const title = getInspectionTitle(inspection);
   const caption = getCaption({ inspection, agency, project, permit });
+  const arrivalLabel = getArrivalLabel(inspection, agency);
+  const arrivalText = arrivalLabel && `Arriving ${arrivalLabel}`;
   const refusalMessage = isRefused(inspection) ? getRefusalMessage(inspection) : null;
   const spokenParts = [
     title,
     getStatusDisplay(inspection).label,
     date && formatRelativeDate(date, today),
     caption,
+    arrivalText,
     refusalMessage,
   ];
 
@@ -62,6 +64,11 @@ function InspectionCard({ inspection, agency, project, permit, today, onPress, s
         {caption ? (
           <AppText variant="caption" color="textSecondary">
             {caption}
+          </AppText>
+        ) : null}
+        {arrivalText ? (
+          <AppText variant="caption" weight="semibold" color="primary">
+            {arrivalText}
           </AppText>
         ) : null}
         {refusalMessage ? (

@@ -19,7 +19,7 @@ export default function StatusCard({ summary }) {
           <AppText variant="title" color={isNeutral ? "text" : tone} role="heading">
             {label}
           </AppText>
-          <AppText variant="bodySmall" color="textSecondary">
+          <AppText variant="caption" color="textSecondary">
             {subtitle}
           </AppText>
         </View>

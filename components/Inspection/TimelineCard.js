@@ -31,7 +31,7 @@ export default function TimelineCard({ steps }) {
                     <AppText variant="bodySmall" color="textSecondary">{` ${detail}`}</AppText>
                   ) : null}
                 </AppText>
-                <AppText variant="caption" color="textSecondary">
+                <AppText variant="caption" color="textSecondary" style={styles.time}>
                   {timeLabel}
                 </AppText>
               </View>
@@ -51,11 +51,10 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   texts: {
     flex: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
+    alignItems: "baseline",
     columnGap: spacing.sm,
   },
   spacedTexts: { paddingBottom: spacing.cardGap },
-  label: { flexShrink: 1 },
+  label: { flex: 1 },
+  time: { maxWidth: "50%", textAlign: "right" },
 }));

@@ -1,11 +1,10 @@
 import { useState } from "react";
 
 import { getBookingDay, getDateErrorMessage } from "../../utils/agencyCalendar";
+import { getIsoWeekday } from "../../utils/dates";
 import BottomSheet from "../Modal/BottomSheet";
 import Notice from "../ui/Notice";
 import MonthCalendar from "./MonthCalendar";
-
-const CAPTIONED_CODES = ["date_closed", "date_unavailable"];
 
 /** Month view of days. An open day is selected; any other says why it cannot be. */
 export default function BookingCalendarSheet({ calendar, days, value, onSelect, onClose }) {
@@ -13,11 +12,13 @@ export default function BookingCalendarSheet({ calendar, days, value, onSelect, 
 
   function getDayState(date) {
     const { errorCode, label } = getBookingDay(date, calendar);
+    const isWorkDay = calendar.agency.workDays.includes(getIsoWeekday(date));
+    const isBlocked = errorCode === "date_closed" || errorCode === "date_unavailable";
     return {
       isSelected: date === value && !errorCode,
       isHighlighted: !errorCode,
       isMuted: Boolean(errorCode),
-      caption: CAPTIONED_CODES.includes(errorCode) ? label : null,
+      caption: isWorkDay && isBlocked ? label : null,
       spokenState: label,
     };
   }
@@ -39,7 +40,7 @@ export default function BookingCalendarSheet({ calendar, days, value, onSelect, 
       footer={
         <Notice
           tone={errorMessage ? "danger" : "primary"}
-          message={errorMessage ?? "Blue days are open. Tap any other day to see why it isn’t."}
+          message={errorMessage ?? "Shaded days are open. Tap any other to see why not."}
         />
       }
     >

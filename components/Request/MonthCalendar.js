@@ -34,7 +34,7 @@ function DayCell({ date, caption, spokenState, isSelected, isHighlighted, isMute
           {formatDateAs(date, "D")}
         </AppText>
         {caption ? (
-          <AppText variant="badge" weight="regular" {...textProps}>
+          <AppText variant="badge" weight="regular" style={styles.caption} {...textProps}>
             {caption}
           </AppText>
         ) : null}
@@ -108,9 +108,10 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   day: {
     alignItems: "center",
     justifyContent: "center",
-    minHeight: 46,
+    minHeight: 48,
     borderRadius: radius.input,
   },
+  caption: { position: "absolute", bottom: 0 },
   highlighted: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primaryFill },
 }));

@@ -17,8 +17,10 @@ function createPermitOption(permit) {
 }
 
 /** The fields of form, the result of useRequestForm, once it has one of permits. */
-export default function RequestFields({ form, permits }) {
-  const { values, errors, permit, calendar, savedRequest, changeValues } = form;
+export default function RequestFields({ form, permits, isSubmitting }) {
+  const { values, permit, calendar, savedRequest, changeValues } = form;
+  // Just before the screen closes, the newly queued requests would count as duplicates.
+  const errors = isSubmitting ? {} : form.errors;
   const wasRefused = Boolean(savedRequest) && isRefused(savedRequest);
 
   return (

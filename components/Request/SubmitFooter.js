@@ -11,7 +11,7 @@ export default function SubmitFooter({ label, blocker, errorMessage, isPending, 
   return (
     <Footer>
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
-      {blocker && !errorMessage ? (
+      {blocker && !errorMessage && !isPending ? (
         <AppText
           variant="caption"
           color="textSecondary"
@@ -24,7 +24,7 @@ export default function SubmitFooter({ label, blocker, errorMessage, isPending, 
       <Button
         label={label}
         accessibilityHint={blocker}
-        isDisabled={Boolean(blocker)}
+        isDisabled={Boolean(blocker) && !isPending}
         isLoading={isPending}
         onPress={onSubmit}
       />

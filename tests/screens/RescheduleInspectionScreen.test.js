@@ -1,0 +1,60 @@
+import { screen } from "@testing-library/react-native";
+
+import { createErrorResponse } from "../support/fakeServer";
+import { buildScheduled } from "../support/inspectionBuilders";
+import { getButton, openScreen, press } from "../support/inspectionScreens";
+
+const PARAMS = { inspectionId: "inspection-1" };
+const RESCHEDULE_ROUTE = "POST /inspections/inspection-1/reschedule";
+
+const openForm = (options) =>
+  openScreen("RescheduleInspection", PARAMS, { inspections: [buildScheduled()], ...options });
+
+test("a new date returns the inspection to requested", async () => {
+  const { server } = await openScreen("InspectionDetail", PARAMS, {
+    inspections: [buildScheduled()],
+    handlers: {
+      [RESCHEDULE_ROUTE]: ({ body }) => ({
+        body: buildScheduled({ ...body, status: "requested", scheduledAt: null }),
+      }),
+    },
+  });
+  await press("button", "Reschedule");
+  await press("radio", "Mon, Mar 9, Open");
+  await press("radio", "PM");
+
+  await press("button", "Move to Mon, Mar 9");
+
+  expect(await screen.findByText("Asked for: Mon, Mar 9 · PM")).toBeVisible();
+  expect(server.getRequests(RESCHEDULE_ROUTE)).toHaveLength(1);
+});
+
+test("a refusal shows the agency's words and leaves the booking", async () => {
+  const refusal = createErrorResponse(422, "agency_refused", { message: "No inspector that day." });
+  await openForm({ handlers: { [RESCHEDULE_ROUTE]: () => refusal } });
+  await press("radio", "Mon, Mar 9, Open");
+
+  await press("button", "Move to Mon, Mar 9");
+
+  expect(await screen.findByText("No inspector that day.")).toBeVisible();
+  expect(screen.getByText("Fri, Mar 6")).toBeVisible();
+});
+
+test.each([
+  ["the current date", { handlers: {} }, "Fri, Mar 6, Open", "Choose a different day or time"],
+  ["a closed day", { handlers: {} }, "Sat, Mar 7, Closed", "Choose an open day"],
+  ["being offline", {}, "Mon, Mar 9, Open", /Rescheduling needs a connection/],
+  [
+    "a passed cutoff",
+    { now: "2026-03-05T09:00:00-08:00" },
+    "Mon, Mar 9, Open",
+    /Rescheduling closed Thu/,
+  ],
+])("%s disables submit with the reason", async (_, options, dayName, expectedReason) => {
+  await openForm(options);
+
+  await press("radio", dayName);
+
+  expect(getButton(/^Move to/)).toBeDisabled();
+  expect(screen.getByText(expectedReason)).toBeVisible();
+});
