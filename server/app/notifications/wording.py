@@ -130,7 +130,9 @@ def describe_result(inspection: Inspection) -> Wording:
 
 def describe_change_refusal(inspection: Inspection, action: str, reason: str | None) -> Wording:
     heading = f"{'Not cancelled' if action == 'cancel' else 'Not moved'}: {inspection.type}"
-    return Wording(heading, f"Your booking stands. {reason or NO_REASON}", "danger")
+    is_open = inspection.status in ("requested", "scheduled")
+    sentences = ["Your booking stands." if is_open else None, reason]
+    return Wording(heading, " ".join(filter(None, sentences)), "danger")
 
 
 def describe_message(message: Message) -> Wording:
@@ -142,4 +144,4 @@ def describe_message(message: Message) -> Wording:
 
 def describe_message_failure(message: Message) -> Wording:
     heading = f"Not sent: message to {message.thread.second_contact.name}"
-    return Wording(heading, message.failure_reason or NO_REASON, "danger")
+    return Wording(heading, message.failure_reason or "The agency didn’t receive it.", "danger")
