@@ -44,4 +44,7 @@ runScript(async () => {
     throw new Error("expo export failed");
   }
   PLATFORMS.forEach(verifyBundle);
+  if (!process.env.EXPO_PUBLIC_API_URL) {
+    console.warn("A release needs EXPO_PUBLIC_API_URL, in the environment or in .env.");
+  }
 });
