@@ -56,6 +56,7 @@ def get_beat_intervals(settings: Settings) -> dict[str, float]:
         "app.agency_writes.tasks.resume_stalled_writes": (
             settings.agency_write_resume_interval_seconds
         ),
+        "app.agency_writes.tasks.prune_closed_writes": 6 * HOUR_SECONDS,
         "app.inspections.tasks.resume_failed_item_fetches": MINUTE_SECONDS,
         "app.attachments.tasks.prune_attachments": 6 * HOUR_SECONDS,
         "app.notifications.tasks.enqueue_due_mails": MINUTE_SECONDS,

@@ -10,6 +10,7 @@ from app.agency_writes.handlers import get_handler
 from app.clients.accela import Listing
 from app.extensions import db
 from app.models.agency_write import AgencyWrite, WriteState
+from app.sql import match_any
 
 
 def close_write(write: AgencyWrite, state: WriteState) -> None:
@@ -44,13 +45,11 @@ def reconcile_write(write: AgencyWrite, listing: Listing[Any]) -> bool:
     return result is not None
 
 
-def reconcile_sent_writes(permit_id: UUID, kinds: Iterable[str], listing: Listing[Any]) -> None:
-    """Complete the permit's sent writes that listing shows. The caller holds the record lock."""
+def list_sent_writes(permit_ids: Iterable[UUID], kinds: Iterable[str]) -> list[AgencyWrite]:
     statement = (
         select(AgencyWrite)
-        .filter_by(permit_id=permit_id, state="sent")
-        .where(AgencyWrite.kind.in_(kinds))
+        .filter_by(state="sent")
+        .where(match_any(AgencyWrite.permit_id, permit_ids), AgencyWrite.kind.in_(kinds))
         .order_by(AgencyWrite.sequence)
     )
-    for write in db.session.scalars(statement).all():
-        reconcile_write(write, listing)
+    return list(db.session.scalars(statement))

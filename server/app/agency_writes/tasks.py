@@ -1,18 +1,22 @@
 """Delivers each permit's open writes in order."""
 
 from contextlib import suppress
+from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from app.agency_writes.delivery import attempt_delivery
 from app.clock import get_now
 from app.extensions import db
 from app.locks import LockTimeoutError, hold_record_lock
 from app.models.agency_write import AgencyWrite
+from app.transactions import commit
 
 IS_OPEN = AgencyWrite.next_attempt_at.is_not(None)
+# Longer than the booking range, so that a replay of a pruned key has a date in the past.
+CLOSED_WRITE_RETENTION = timedelta(days=60)
 
 
 def find_due_write(permit_id: UUID, attempted_ids: set[UUID]) -> AgencyWrite | None:
@@ -44,3 +48,10 @@ def resume_stalled_writes() -> None:
     statement = select(AgencyWrite.permit_id).where(AgencyWrite.next_attempt_at <= get_now())
     for permit_id in db.session.scalars(statement.distinct()):
         deliver_permit_writes.delay(str(permit_id))
+
+
+@shared_task
+def prune_closed_writes() -> None:
+    is_expired = AgencyWrite.created_at < get_now() - CLOSED_WRITE_RETENTION
+    db.session.execute(delete(AgencyWrite).where(~IS_OPEN, is_expired))
+    commit()

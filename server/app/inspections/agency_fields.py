@@ -22,6 +22,9 @@ def copy_agency_fields(inspection: Inspection, item: AgencyInspection, agency: A
     inspection.type = item.type_name
     inspection.status = get_status(item)
     inspection.raw_status = item.raw_status
+    if inspection.inspector_name != item.inspector_name:
+        inspection.inspector_name = item.inspector_name
+        inspection.inspector_contact_id = None
     copy_requested_date(inspection, item)
     copy_schedule(inspection, item, agency)
     copy_outcome(inspection, item, agency)

@@ -5,7 +5,7 @@ from typing import Generic
 from app.agency_writes.handler import Result
 from app.clients.accela import AccelaClient, AgencyInspection, Listing
 from app.clock import get_now
-from app.inspections.agency_updates import apply_agency_inspections
+from app.inspections.agency_updates import apply_agency_listings
 from app.inspections.base_handler import (
     CONFIRMATION_POLL_DELAY_SECONDS,
     InspectionWriteHandler,
@@ -39,13 +39,14 @@ class ChangeHandler(InspectionWriteHandler[Result], Generic[Result]):
 
     def prepare(self, write: AgencyWrite, listing: Listing[AgencyInspection]) -> None:
         """Staff may have moved or closed the booking since the last poll."""
-        apply_agency_inspections(write.permit, listing)
+        apply_agency_listings({write.permit: listing})
         self.validate(write)
 
     def refuse(self, write: AgencyWrite) -> None:
         subject = get_subject(write)
         subject.pending_action = None
-        if write.user_id:
+        # If staff have cancelled it meanwhile, there is no booking that still stands.
+        if write.user_id and subject.status != "cancelled":
             notify_change_refused(subject, write.user_id, self.action, write.refusal_reason)
 
     def abandon(self, write: AgencyWrite) -> None:

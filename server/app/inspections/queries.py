@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import select
@@ -7,12 +8,21 @@ from app.extensions import db
 from app.models.inspection import Inspection
 from app.models.project import PermitAccess
 from app.models.user import User
+from app.sql import match_any
 from app.sync.entities.inspections import IS_CONFIRMED
 
 
 def list_permit_inspections(permit_id: UUID) -> list[Inspection]:
     """Return the permit's inspections, including every user's unsent and refused requests."""
     return list(db.session.scalars(select(Inspection).filter_by(permit_id=permit_id)))
+
+
+def group_inspections_by_permit(permit_ids: Collection[UUID]) -> dict[UUID, list[Inspection]]:
+    groups: dict[UUID, list[Inspection]] = {permit_id: [] for permit_id in permit_ids}
+    statement = select(Inspection).where(match_any(Inspection.permit_id, permit_ids))
+    for inspection in db.session.scalars(statement):
+        groups[inspection.permit_id].append(inspection)
+    return groups
 
 
 def get_visible_inspection(user: User, inspection_id: UUID) -> Inspection:

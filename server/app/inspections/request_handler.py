@@ -2,7 +2,7 @@
 
 from app.clients.accela import AccelaClient, AgencyInspection, Listing
 from app.extensions import db
-from app.inspections.agency_updates import apply_agency_inspections
+from app.inspections.agency_updates import apply_agency_listings
 from app.inspections.base_handler import (
     CONFIRMATION_POLL_DELAY_SECONDS,
     InspectionWriteHandler,
@@ -31,7 +31,7 @@ class RequestHandler(InspectionWriteHandler[AgencyInspection]):
     def prepare(self, write: AgencyWrite, listing: Listing[AgencyInspection]) -> None:
         """The agency allows duplicates, so look for one that was booked since the last poll."""
         verify_date_availability(write)
-        apply_agency_inspections(write.permit, listing)
+        apply_agency_listings({write.permit: listing})
         subject = get_subject(write)
         others = [item for item in list_permit_inspections(write.permit_id) if item is not subject]
         refuse_on_error(get_type_error_code(subject.type, write.permit, others))

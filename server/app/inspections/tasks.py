@@ -6,7 +6,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from app.agencies.connections import LinkExpiredError, call_with_link
 from app.clients import accela
@@ -17,6 +17,7 @@ from app.models.agency import AgencyLink
 from app.models.inspection import Inspection
 from app.models.project import PermitAccess
 from app.notifications.service import notify_inspection_event
+from app.polling.backoff import match_paused_agency
 from app.transactions import commit
 
 logger = logging.getLogger(__name__)
@@ -24,43 +25,52 @@ logger = logging.getLogger(__name__)
 RETRY_DELAY = timedelta(seconds=30)
 # The delay once no notification waits for the items.
 LONG_RETRY_DELAY = timedelta(minutes=10)
-MAX_RESUMED_PERMIT_COUNT = 200
+# Bounds each beat run, so that a large import's history does not delay polls.
+MAX_RESUMED_INSPECTION_COUNT = 100
+
+
+def select_due_inspections() -> Select[Inspection]:
+    """Select the inspections whose failed items are due, and that an active link can read now."""
+    readable_permit_ids = (
+        select(PermitAccess.permit_id)
+        .join(PermitAccess.link)
+        .where(AgencyLink.status == "active", ~match_paused_agency(AgencyLink.agency_id))
+    )
+    return select(Inspection).where(
+        Inspection.failed_items_due_at <= get_now(), Inspection.permit_id.in_(readable_permit_ids)
+    )
 
 
 @shared_task
 def fetch_failed_items(permit_id: str) -> None:
     # If the record stays busy, resume_failed_item_fetches tries again.
     with suppress(LockTimeoutError), hold_record_lock(UUID(permit_id)):
-        statement = (
-            select(Inspection)
-            .filter_by(permit_id=UUID(permit_id))
-            .where(Inspection.failed_items_due_at <= get_now())
-        )
-        for inspection in db.session.scalars(statement).all():
-            update_failed_items(inspection)
+        statement = select_due_inspections().filter_by(permit_id=UUID(permit_id))
+        try:
+            for inspection in db.session.scalars(statement).all():
+                save_failed_items(inspection, read_failed_items(inspection))
+                commit()
+        except (accela.AccelaError, LinkExpiredError) as error:
+            logger.warning("Failed items of permit %s are unreadable: %s", permit_id, error)
+            for inspection in db.session.scalars(statement).all():
+                postpone_fetch(inspection, error)
             commit()
 
 
 @shared_task
 def resume_failed_item_fetches() -> None:
-    """Pick up retries, and fetches whose task was lost."""
+    """Pick up retries, and fetches whose task was lost. Unannounced results come first."""
     statement = (
-        select(Inspection.permit_id)
-        .where(Inspection.failed_items_due_at <= get_now())
-        .distinct()
-        .limit(MAX_RESUMED_PERMIT_COUNT)
+        select_due_inspections()
+        .with_only_columns(Inspection.permit_id)
+        .order_by(Inspection.result_notification_due_at.asc().nulls_last())
+        .limit(MAX_RESUMED_INSPECTION_COUNT)
     )
-    for permit_id in db.session.scalars(statement):
+    for permit_id in dict.fromkeys(db.session.scalars(statement)):
         fetch_failed_items.delay(str(permit_id))
 
 
-def update_failed_items(inspection: Inspection) -> None:
-    try:
-        failed_items = read_failed_items(inspection)
-    except (accela.AccelaError, LinkExpiredError) as error:
-        logger.warning("Failed items of inspection %s are unreadable: %s", inspection.id, error)
-        postpone_fetch(inspection, error)
-        return
+def save_failed_items(inspection: Inspection, failed_items: list[str]) -> None:
     # The row lock keeps a correction that is being saved.
     db.session.refresh(inspection, with_for_update={"key_share": True})
     inspection.failed_items = failed_items
@@ -78,7 +88,7 @@ def read_failed_items(inspection: Inspection) -> list[str]:
         .where(PermitAccess.permit_id == inspection.permit_id, AgencyLink.status == "active")
     ).all()
     if not links:
-        raise LinkExpiredError()
+        raise LinkExpiredError
     for link in links:
         with suppress(accela.ForbiddenError, accela.NotFoundError, accela.RefusedError):
             listing = call_with_link(link, lambda client: client.list_failed_items(external_id))

@@ -7,7 +7,7 @@ from datetime import timedelta
 from app.clients.accela import Listing
 from app.clock import get_now
 from app.extensions import db
-from app.inspections.agency_updates import apply_agency_inspections
+from app.inspections.agency_updates import apply_agency_listings
 from app.messages.agency_replies import import_agency_comments, list_permit_ids_awaiting_replies
 from app.messages.threads import ensure_threads
 from app.models.project import Permit
@@ -42,9 +42,16 @@ def save_snapshots(snapshots: Sequence[Snapshot]) -> None:
 def apply_snapshots(snapshots: Sequence[Snapshot]) -> None:
     snapshots_by_id = {snapshot.target.permit_id: snapshot for snapshot in snapshots}
     permits = db.session.scalars(select_locked_permits(match_any(Permit.id, snapshots_by_id))).all()
-    # Workers that share projects insert their contacts in the same order, and so cannot deadlock.
-    for permit in sorted(permits, key=lambda permit: permit.project_id):
+    for permit in permits:
         apply_snapshot(permit, snapshots_by_id[permit.id])
+    # Inspections come after types, on which their deadlines depend.
+    apply_agency_listings(
+        {
+            permit: listing
+            for permit in permits
+            if isinstance(listing := snapshots_by_id[permit.id].inspections, Listing)
+        }
+    )
     ensure_threads({permit.project_id for permit in permits})
 
     activities = load_activities(snapshots_by_id)
@@ -60,11 +67,8 @@ def apply_snapshots(snapshots: Sequence[Snapshot]) -> None:
 def apply_snapshot(permit: Permit, snapshot: Snapshot) -> None:
     if isinstance(snapshot.holds, Listing):
         update_holds(permit, snapshot.holds)
-    # Types come before inspections, whose deadlines depend on them.
     if isinstance(snapshot.types, Listing):
         update_inspection_types(permit, snapshot.types)
-    if isinstance(snapshot.inspections, Listing):
-        apply_agency_inspections(permit, snapshot.inspections)
     if isinstance(snapshot.comments, Listing):
         import_agency_comments(permit, snapshot.comments.items)
 

@@ -1,0 +1,203 @@
+"""Reschedule and cancel."""
+
+import pytest
+
+from app.clients.accela import AccelaClient
+from tests.inspections.job import FRIDAY, THURSDAY, get_error, list_events
+
+ACTIONS = ["cancel", "reschedule"]
+
+
+def submit_change(job, action, inspection_id, key=None):
+    return getattr(job, f"{action}_inspection")(inspection_id, key)
+
+
+def test_field_case_5_reschedule_leaves_one_open_request(job):
+    inspection_id = job.book_inspection()
+
+    inspection = job.reschedule_inspection(inspection_id).json
+
+    assert (inspection["status"], inspection["scheduledAt"]) == ("requested", None)
+    assert (inspection["preferredDate"], inspection["window"]) == (FRIDAY, "pm")
+    assert inspection["externalId"] == str(job.record.inspections[-1].id)
+    assert job.list_agency_bookings() == [("Framing", FRIDAY)]
+
+
+@pytest.mark.parametrize("replaced_state", ["rescheduled", "cancelled"])
+def test_poll_confirms_a_reschedule_under_the_same_id(job, replaced_state):
+    inspection_id = job.book_inspection()
+    job.reschedule_inspection(inspection_id)
+    job.record.inspections[0].state = replaced_state
+
+    job.poll_agency()
+
+    [inspection] = job.list_inspections()
+    assert inspection["id"] == inspection_id
+    assert inspection["scheduledAt"] == "2027-01-15T20:00:00+00:00"
+    assert list_events(inspection)[-2:] == ["reschedule_requested", "scheduled"]
+
+
+def test_reschedule_follows_an_id_that_staff_replaced_since_the_last_poll(job):
+    inspection_id = job.book_inspection()
+    job.record.inspections[0].state = "rescheduled"
+    job.add_at_agency(state="scheduled", date="2027-01-20")
+
+    job.reschedule_inspection(inspection_id)
+
+    assert job.list_agency_bookings() == [("Framing", FRIDAY)]
+
+
+def test_reschedule_that_keeps_its_id_is_recognized_after_an_error(job, monkeypatch):
+    inspection_id = job.book_inspection()
+    booking = job.record.inspections[0]
+    reschedule_inspection = AccelaClient.reschedule_inspection
+
+    def move_in_place_and_fail(*arguments):
+        job.accela_fake.change_inspection(job.record, booking, state="scheduled", date=FRIDAY)
+        job.accela_fake.add_fault("refusal", operation="reschedule")
+        return reschedule_inspection(*arguments)
+
+    monkeypatch.setattr(AccelaClient, "reschedule_inspection", move_in_place_and_fail)
+
+    assert job.reschedule_inspection(inspection_id).json["preferredDate"] == FRIDAY
+
+
+def test_booking_from_outside_the_app_keeps_its_comment_when_rescheduled(job):
+    job.add_at_agency(state="scheduled", date=THURSDAY).request_comment = "Lockbox 1234"
+    job.poll_agency()
+
+    job.reschedule_inspection(job.list_inspections()[0]["id"])
+
+    assert job.record.inspections[-1].request_comment.endswith("\nLockbox 1234")
+
+
+def test_reschedule_validates_the_date(job):
+    response = job.reschedule_inspection(job.book_inspection(), preferredDate="2027-01-16")
+
+    assert response.json["error"]["fields"] == {"preferredDate": "date_closed"}
+
+
+@pytest.mark.parametrize("agency_id", ["riverton", "marlow"])
+@pytest.mark.parametrize("fault_kind", [None, "error_after_commit"])
+def test_cancel_reaches_the_agency_and_survives_a_poll(
+    create_job, accela_fake, agency_id, fault_kind
+):
+    job = create_job(agency_id)
+    inspection_id = job.book_inspection()
+    if fault_kind:
+        accela_fake.add_fault(fault_kind, operation="cancel")
+
+    assert job.cancel_inspection(inspection_id).json["status"] == "cancelled"
+    job.poll_agency()
+
+    assert job.list_agency_bookings() == []
+    assert list_events(job.get_inspection(inspection_id)).count("cancelled") == 1
+    assert job.list_notifications("cancelled") == []
+
+
+@pytest.mark.parametrize("action", ACTIONS)
+def test_change_is_allowed_one_second_before_the_cutoff(job, action):
+    inspection_id = job.book_inspection()
+    job.advance_clock(hours=23, seconds=-1)
+
+    assert submit_change(job, action, inspection_id).status_code == 200
+
+
+@pytest.mark.parametrize("action", ACTIONS)
+def test_change_is_refused_at_the_cutoff(job, action):
+    inspection_id = job.book_inspection()
+    job.advance_clock(hours=23)
+
+    assert get_error(submit_change(job, action, inspection_id)) == (409, f"{action}_cutoff_passed")
+
+
+def test_request_without_a_date_can_always_be_cancelled(create_job):
+    job = create_job("marlow")
+    inspection_id = job.book_inspection()
+    job.advance_clock(days=3)
+
+    assert job.cancel_inspection(inspection_id).json["status"] == "cancelled"
+
+
+def test_type_restriction_sets_the_deadline(job):
+    inspection = job.get_inspection(job.book_inspection(type="Building final"))
+
+    assert inspection["cancelDeadlineAt"] == "2027-01-13T23:00:00+00:00"
+
+
+@pytest.mark.parametrize("action", ACTIONS)
+@pytest.mark.parametrize("state", ["in_progress", "pass", "cancelled"])
+def test_change_is_refused_for_a_status_set_since_the_last_poll(job, action, state):
+    inspection_id = job.book_inspection()
+    job.accela_fake.change_inspection(job.record, job.record.inspections[0], state=state)
+
+    assert get_error(submit_change(job, action, inspection_id)) == (409, "invalid_status")
+    assert action not in job.accela_fake.call_counts
+
+
+@pytest.mark.parametrize("action", ACTIONS)
+def test_unsent_request_cannot_be_changed(job, accela_fake, action):
+    accela_fake.add_fault("connection_failure", operation="schedule")
+    inspection_id = job.submit_request().json["id"]
+
+    assert get_error(submit_change(job, action, inspection_id)) == (409, "invalid_status")
+
+
+@pytest.mark.parametrize("action", ACTIONS)
+def test_refused_change_leaves_the_booking_and_replays_its_reason(job, accela_fake, action):
+    inspection_id = job.book_inspection()
+    accela_fake.add_fault("item_failure", operation=action, message="<b>Call the office.</b>")
+
+    responses = [submit_change(job, action, inspection_id, "key") for _ in range(2)]
+
+    assert [get_error(response) for response in responses] == [(422, "agency_refused")] * 2
+    assert responses[1].json["error"]["message"] == "Call the office."
+    inspection = job.get_inspection(inspection_id)
+    assert (inspection["status"], inspection["pendingAction"]) == ("scheduled", None)
+    assert job.list_agency_bookings() == [("Framing", THURSDAY)]
+
+
+@pytest.mark.parametrize("action", ACTIONS)
+def test_replayed_change_is_sent_once(job, accela_fake, action):
+    inspection_id = job.book_inspection()
+
+    responses = [submit_change(job, action, inspection_id, "key") for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [200, 200]
+    assert accela_fake.call_counts[action] == 1
+
+
+def test_reschedule_that_commits_and_then_fails_is_adopted(job, accela_fake):
+    inspection_id = job.book_inspection()
+    accela_fake.add_fault("error_after_commit", operation="reschedule")
+
+    assert job.reschedule_inspection(inspection_id).json["preferredDate"] == FRIDAY
+    assert job.list_agency_bookings() == [("Framing", FRIDAY)]
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_bookings"), [("cancel", []), ("reschedule", [("Framing", FRIDAY)])]
+)
+def test_change_with_an_unknown_outcome_is_finished_by_beat(
+    job, accela_fake, action, expected_bookings
+):
+    inspection_id = job.book_inspection()
+    accela_fake.add_fault("connection_failure", operation=action)
+    assert submit_change(job, action, inspection_id).json["pendingAction"] == action
+    assert get_error(job.cancel_inspection(inspection_id)) == (409, "invalid_status")
+
+    job.run_beat_after(seconds=240)
+
+    assert job.get_inspection(inspection_id)["pendingAction"] is None
+    assert job.list_agency_bookings() == expected_bookings
+
+
+def test_user_is_told_when_a_delayed_change_misses_the_cutoff(job, accela_fake):
+    inspection_id = job.book_inspection()
+    accela_fake.add_fault("unavailable", count=None)
+    job.cancel_inspection(inspection_id)
+
+    job.run_beat_after(days=1)
+
+    assert job.get_inspection(inspection_id)["pendingAction"] is None
+    assert len(job.list_notifications("refused")) == 1
