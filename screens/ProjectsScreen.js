@@ -114,6 +114,7 @@ export default function ProjectsScreen({ navigation }) {
         ListEmptyComponent={emptyState}
         refreshing={syncStatus.isRefreshing}
         onRefresh={syncStatus.refresh}
+        initialNumToRender={8}
         windowSize={7}
         contentContainerStyle={LIST_CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"

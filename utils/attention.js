@@ -3,7 +3,7 @@ import { addDays, formatInlineDate, getLocalDate } from "./dates";
 import { getRefusalMessage } from "./errorMessages";
 import { isOverdue } from "./inspectionGroups";
 import { getInspectionDate, getVisitBounds } from "./inspectionSchedule";
-import { findOpenRequest, isUnsent } from "./inspectionStatus";
+import { isUnsent } from "./inspectionStatus";
 import { getPermitExpiry, isPermitBookable } from "./permitProgress";
 
 /**
@@ -24,9 +24,21 @@ import { getPermitExpiry, isPermitBookable } from "./permitProgress";
 const ATTENTION_KINDS = ["refused", "unsent", "failed", "linkExpired", "overdue", "expiring"];
 const FINISHED_PERMIT_STATUSES = ["finaled", "closed"];
 
+/** Returns the project's title, or its permit numbers when it has no address or nickname. */
+function getJobName({ project, title, subtitle }) {
+  return project.address || project.nickname ? title : subtitle;
+}
+
 function createInspectionItem(summary, inspection, fields) {
-  const { project, agency, title } = summary;
-  return { key: inspection.id, subtitle: title, project, agency, inspection, ...fields };
+  const { project, agency } = summary;
+  return {
+    key: inspection.id,
+    subtitle: getJobName(summary),
+    project,
+    agency,
+    inspection,
+    ...fields,
+  };
 }
 
 function getDateText(inspection, agency, today) {
@@ -42,11 +54,12 @@ function getFailureMessage({ failedItems, fixedItems }) {
 
 /** A failure needs nothing more once it is booked again or its permit is finished. */
 function listFailureItems(summary) {
-  const openInspections = summary.openVisits.map(({ inspection }) => inspection);
-
   return summary.failures.flatMap((inspection) => {
     const permit = summary.permits.find(({ id }) => id === inspection.permitId);
-    const isRebooked = findOpenRequest(openInspections, permit.id, inspection.type);
+    const isRebooked = summary.openVisits.some(
+      (visit) =>
+        visit.inspection.permitId === permit.id && visit.inspection.type === inspection.type,
+    );
     if (isRebooked || FINISHED_PERMIT_STATUSES.includes(permit.status)) return [];
     return createInspectionItem(summary, inspection, {
       kind: "failed",

@@ -1,11 +1,13 @@
 import { useAgencyLinking } from "../../hooks/useAgencyLinking";
+import { needsRelink } from "../../utils/agencyLinkStatus";
 import Notice from "../ui/Notice";
 
 /** Says that the link to agency has expired, with Re-link, or that its data may be out of date. */
 export default function AgencyLinkNotice({ agency, link }) {
   const { linkAgency, errorMessage } = useAgencyLinking();
 
-  if (link?.status !== "active") {
+  if (!link) return null;
+  if (needsRelink(link)) {
     return (
       <Notice
         tone={errorMessage ? "danger" : "warning"}

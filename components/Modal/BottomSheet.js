@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useBottomPadding } from "../../hooks/useBottomPadding";
 import { createThemedStyles, MAX_BAR_FONT_SCALE, SPACING } from "../../styles";
 import AppText from "../ui/AppText";
 import IconButton from "../ui/IconButton";
@@ -12,6 +13,7 @@ import IconButton from "../ui/IconButton";
 export default function BottomSheet({ isVisible, title, footer, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
 
   return (
     <Modal
@@ -27,11 +29,7 @@ export default function BottomSheet({ isVisible, title, footer, onClose, childre
         style={[styles.backdrop, { paddingTop: insets.top + SPACING.xl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          aria-modal
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
-        >
+        <View aria-modal onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom }]}>
           <View style={styles.header}>
             <AppText
               variant="header"

@@ -38,7 +38,6 @@ function ExpiredProjectCard({ summary, onPress }) {
           accessibilityLabel={`Re-link agency, ${agency.name}`}
           isLoading={linkingAgencyId !== null}
           onPress={() => linkAgency(agency.id)}
-          style={styles.action}
         />
       </View>
       <FieldError message={errorMessage} />
@@ -55,7 +54,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.page,
   },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  identity: { flex: 1, justifyContent: "center" },
-  action: { maxWidth: "45%" },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+  identity: { flexGrow: 1, flexBasis: 180, justifyContent: "center" },
 }));

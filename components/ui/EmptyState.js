@@ -9,7 +9,7 @@ import IconCircle from "./IconCircle";
 export default function EmptyState({ icon, tone, title, message, actionLabel, onAction, style }) {
   return (
     <View style={[styles.container, style]}>
-      <IconCircle icon={icon} tone={tone} size={64} />
+      <IconCircle icon={icon} tone={tone} size={64} hasBorder />
       <AppText variant="header" role="heading" style={[styles.text, styles.spaced]}>
         {title}
       </AppText>

@@ -1,18 +1,14 @@
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { createThemedStyles, SPACING } from "../../styles";
+import { useBottomPadding } from "../../hooks/useBottomPadding";
+import { createThemedStyles } from "../../styles";
 
 /** Bar for a screen's main button, padded above the home indicator. */
 export default function Footer({ style, children }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
 
-  return (
-    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }, style]}>
-      {children}
-    </View>
-  );
+  return <View style={[styles.footer, { paddingBottom }, style]}>{children}</View>;
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { RADIUS, SPACING, useTheme } from "../../styles";
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING, useTheme } from "../../styles";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -28,29 +28,48 @@ export default function Notice({
   isFullWidth = false,
   style,
 }) {
-  const { text, tint } = useTheme().tones[tone];
+  const { text, tint, border } = useTheme().tones[tone];
   const isError = tone === "danger";
   const textStyle = { color: text };
+  const maxFontScale = isFullWidth ? MAX_BAR_FONT_SCALE : undefined;
   useAnnouncement(isError ? message : null);
 
   return (
     <View
-      style={[styles.notice, isFullWidth && styles.fullWidth, { backgroundColor: tint }, style]}
+      style={[
+        styles.notice,
+        isFullWidth && styles.fullWidth,
+        { backgroundColor: tint, borderColor: border },
+        style,
+      ]}
     >
       <Icon name={icon} size={18} style={textStyle} />
       <View accessible role={isError ? "alert" : undefined} style={styles.content}>
         {title ? (
-          <AppText variant="caption" weight="bold" style={[styles.text, textStyle]}>
+          <AppText
+            maxFontSizeMultiplier={maxFontScale}
+            variant="caption"
+            weight="bold"
+            style={[styles.text, textStyle]}
+          >
             {title}
           </AppText>
         ) : null}
-        <AppText variant="caption" style={[styles.text, textStyle]}>
+        <AppText
+          maxFontSizeMultiplier={maxFontScale}
+          variant="caption"
+          style={[styles.text, textStyle]}
+        >
           {message}
         </AppText>
       </View>
       {actionLabel ? (
         <Touchable aria-label={actionLabel} onPress={onAction} style={styles.action}>
-          <AppText variant="label" style={[styles.actionLabel, textStyle]}>
+          <AppText
+            maxFontSizeMultiplier={maxFontScale}
+            variant="label"
+            style={[styles.actionLabel, textStyle]}
+          >
             {actionLabel}
           </AppText>
         </Touchable>
@@ -65,9 +84,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
+    borderWidth: 1,
     borderRadius: RADIUS.input,
   },
-  fullWidth: { paddingHorizontal: SPACING.lg, borderRadius: 0 },
+  fullWidth: { paddingHorizontal: SPACING.lg, borderWidth: 0, borderRadius: 0 },
   content: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6, paddingVertical: 10 },
   text: { flexShrink: 1 },
   action: { justifyContent: "center", maxWidth: "40%" },

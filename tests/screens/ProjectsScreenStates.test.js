@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { signIn } from "../../context/store/thunks/session";
+import { createFakeServices } from "../support/createFakeServices";
 import { buildAccount, buildAgencyLink, buildUser } from "../support/entities";
 import { createErrorResponse, createSyncResponse, startFakeServer } from "../support/fakeServer";
 import { renderApp } from "../support/renderApp";
@@ -95,6 +96,16 @@ test("a project of an expired link opens the agency's sign-in to re-link", async
   fireEvent.press(screen.getByRole("button", { name: "Re-link agency, City of Alder" }));
 
   await waitFor(() => expect(services.agencySignIn.open).toHaveBeenCalledWith(authorizationUrl));
+});
+
+test("an undetermined notification permission is explained before it is requested", async () => {
+  const services = createFakeServices({ isOnline: false });
+  services.pushGateway.permission = "undetermined";
+
+  await renderApp({ account: buildAccount(), services });
+
+  expect(await screen.findByRole("button", { name: "Turn on" })).toBeOnTheScreen();
+  expect(services.pushGateway.token).toBeNull();
 });
 
 test("pull to refresh asks the server to poll the agencies", async () => {

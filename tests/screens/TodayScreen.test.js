@@ -74,11 +74,14 @@ describe("Needs attention", () => {
     expect(await screen.findByRole("checkbox", { name: /Framing/ })).toBeChecked();
   });
 
-  test("a failure that is booked again needs nothing", async () => {
-    await renderToday({ inspections: [buildFailed(), buildScheduled({ id: "again" })] });
+  test.each(["scheduled", "in_progress"])(
+    "a failure with a %s re-inspection needs nothing",
+    async (status) => {
+      await renderToday({ inspections: [buildFailed(), buildScheduled({ id: "again", status })] });
 
-    expect(screen.getByText("All clear")).toBeOnTheScreen();
-  });
+      expect(screen.getByText("All clear")).toBeOnTheScreen();
+    },
+  );
 
   test("a refused request shows the agency's reason and opens for editing", async () => {
     await renderToday({ inspections: [buildRefused({ notes: "Gate code 1234" })] });
