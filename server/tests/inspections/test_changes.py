@@ -201,3 +201,15 @@ def test_user_is_told_when_a_delayed_change_misses_the_cutoff(job, accela_fake):
 
     assert job.get_inspection(inspection_id)["pendingAction"] is None
     assert len(job.list_notifications("refused")) == 1
+
+
+def test_delayed_cancel_that_staff_preempt_is_not_reported_as_refused(job, accela_fake):
+    inspection_id = job.book_inspection()
+    accela_fake.add_fault("rate_limit", operation="cancel")
+    job.cancel_inspection(inspection_id)
+    job.change_at_agency(state="cancelled")
+
+    job.run_beat_after(seconds=60)
+
+    assert job.get_inspection(inspection_id)["pendingAction"] is None
+    assert job.list_notifications("refused") == []
