@@ -32,7 +32,7 @@ const unitProjects = PLATFORMS.map((platform) =>
   createProject(platform, {
     displayName: platform,
     testMatch: ["<rootDir>/tests/**/*.test.js"],
-    testPathIgnorePatterns: ["<rootDir>/tests/(acceptance|faults)/"],
+    testPathIgnorePatterns: ["<rootDir>/tests/(acceptance|browser|faults)/"],
   }),
 );
 
@@ -46,4 +46,10 @@ const acceptanceProjects = PLATFORMS.map((platform) =>
   }),
 );
 
-module.exports = { projects: [...unitProjects, ...acceptanceProjects] };
+const browserProject = {
+  displayName: "browser",
+  roots: ["<rootDir>/tests/browser"],
+  transform: {},
+};
+
+module.exports = { projects: [...unitProjects, ...acceptanceProjects, browserProject] };

@@ -27,7 +27,7 @@ import * as ImagePicker from "expo-image-picker";
 const PICKER_OPTIONS = {
   mediaTypes: ["images"],
   quality: 0.7,
-  // Without this an iPhone returns HEIC, which the server cannot decode.
+  // Without this an iPhone returns the HEIC original, which the picker does not compress.
   preferredAssetRepresentationMode:
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };

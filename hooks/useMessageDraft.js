@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useDispatch, useStore } from "react-redux";
 
+import { useServices } from "../context/ServicesContext";
 import { selectMessageDraft } from "../context/store/selectors/messages";
 import { saveMessageDraft } from "../context/store/thunks/messages";
 
@@ -10,11 +11,12 @@ export const EMPTY_DRAFT = { body: "", photos: [] };
 
 /**
  * Returns a thread's `{ body, photos }` draft and updateDraft(getChanges). The draft is persisted
- * after a pause in typing, on unmount, and on flushDraft().
+ * after a pause in typing, on unmount, on leaving the foreground, and on flushDraft().
  */
 export function useMessageDraft(threadId) {
   const dispatch = useDispatch();
   const store = useStore();
+  const { appState } = useServices();
   const [draft, setDraft] = useState(
     () => selectMessageDraft(store.getState(), threadId) ?? EMPTY_DRAFT,
   );
@@ -31,6 +33,7 @@ export function useMessageDraft(threadId) {
   }, [dispatch, threadId]);
 
   useEffect(() => flushDraft, [flushDraft]);
+  useEffect(() => appState.subscribe(flushDraft), [appState, flushDraft]);
 
   /** Returns the draft as it was before the change. */
   function updateDraft(getChanges) {

@@ -5,8 +5,12 @@ import { useServices } from "../context/ServicesContext";
 import { selectProjectCoordinates, selectRouteInfo } from "../context/store/selectors/projects";
 import { selectIsOnline } from "../context/store/selectors/session";
 import { geocodeProject, loadRoute } from "../context/store/thunks/projects";
+import { MINUTE_MS, toTimestamp } from "../utils/dates";
 import { formatDistance, formatDuration, getStraightLineDistance } from "../utils/distance";
 import { useIsAppActive } from "./useIsAppActive";
+import { useNow } from "./useNow";
+
+const MAX_CACHED_ROUTE_AGE_MS = 15 * MINUTE_MS;
 
 /** Returns the project's coordinates, and has the server geocode its address if it has none. */
 function useProjectCoordinates({ id, address }, isOnline) {
@@ -45,21 +49,24 @@ function useDevicePosition() {
   };
 }
 
-/** Returns the RouteInfo from origin, or undefined while that request is pending or has failed. */
+/** Returns the RouteInfo from origin. A recent cached one stands in while the request is pending. */
 function useRouteInfo(projectId, origin, isOnline) {
   const dispatch = useDispatch();
+  const now = useNow();
   const routeInfo = useSelector((state) => selectRouteInfo(state, projectId));
-  const [routedOrigin, setRoutedOrigin] = useState(null);
+  const [status, setStatus] = useState("pending");
 
   useEffect(() => {
     if (!origin) return;
     dispatch(loadRoute({ projectId, origin })).then(
-      () => setRoutedOrigin(origin),
-      () => setRoutedOrigin(null),
+      () => setStatus("loaded"),
+      () => setStatus("failed"),
     );
   }, [dispatch, projectId, origin, isOnline]);
 
-  return origin && routedOrigin === origin ? routeInfo : undefined;
+  if (!origin || !routeInfo || status === "failed") return undefined;
+  const isRecent = now - toTimestamp(routeInfo.fetchedAt) < MAX_CACHED_ROUTE_AGE_MS;
+  return status === "loaded" || isRecent ? routeInfo : undefined;
 }
 
 function getTravelLabel(routeInfo, position, coordinates) {

@@ -8,7 +8,7 @@ import {
 import { searchItems } from "../utils/search";
 
 /**
- * Returns the summaries of the threads with messages that match searchText, newest first, and the
+ * Returns the summaries of the started threads that match searchText, newest first, and the
  * threads in which a conversation can be started.
  */
 export function useThreads(searchText) {

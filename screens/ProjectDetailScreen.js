@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import ContactsSection from "../components/ProjectDetail/ContactsSection";
 import InspectionsSection from "../components/ProjectDetail/InspectionsSection";
@@ -24,6 +24,9 @@ export default function ProjectDetailScreen({ navigation, route }) {
   const { projectGraph, contacts, threadSummaries, writableGraphs, unreadCount, saveNickname } =
     useProjectDetail(projectId);
   const [isEditingNickname, setIsEditingNickname] = useState(false);
+
+  // Since iOS 26 a right swipe anywhere goes back, which would take that gesture from the pager.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   if (!projectGraph) {
     return <MissingRecord title="Project" noun="project" />;
@@ -78,7 +81,7 @@ export default function ProjectDetailScreen({ navigation, route }) {
       subtitle={`${agency.name} · ${PROJECT_STATUS_LABELS[project.status]}`}
       action={
         <IconButton
-          icon="pencil-outline"
+          icon="pencil"
           label="Edit nickname"
           onPress={() => setIsEditingNickname(true)}
         />

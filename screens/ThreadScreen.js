@@ -13,10 +13,10 @@ import MissingRecord from "../components/ui/MissingRecord";
 import Notice from "../components/ui/Notice";
 import OfflineBanner from "../components/ui/OfflineBanner";
 import Screen from "../components/ui/Screen";
+import { useIsKeyboardVisible } from "../hooks/useIsKeyboardVisible";
 import { usePhoneCall } from "../hooks/usePhoneCall";
 import { useThread } from "../hooks/useThread";
 import { LIST_CONTENT_STYLE, SPACING } from "../styles";
-import { getProjectTitle } from "../utils/projectSummary";
 import { getContactPhone, ROLE_LABELS } from "../utils/threads";
 
 export default function ThreadScreen({ route }) {
@@ -24,14 +24,17 @@ export default function ThreadScreen({ route }) {
   const { threadGraph, messages, isWritable, link, errorMessage, retry, discard } =
     useThread(threadId);
   const callPhone = usePhoneCall();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const listRef = useRef(null);
 
   if (!threadGraph) {
     return <MissingRecord title="Messages" noun="conversation" />;
   }
 
-  const { agency, permit, project, recipient } = threadGraph;
+  const { agency, recipient, jobLabel } = threadGraph;
   const isInspector = recipient.role === "inspector";
+  // On a small phone the keyboard leaves no room for both the notice and the messages.
+  const isRecordNoticeShown = isInspector && !(isKeyboardVisible && messages.length > 0);
   const phone = getContactPhone(recipient, agency);
 
   function renderFooter() {
@@ -53,7 +56,7 @@ export default function ThreadScreen({ route }) {
   const header = (
     <DetailHeader
       title={recipient.name}
-      subtitle={`${ROLE_LABELS[recipient.role]} · ${getProjectTitle(project)}`}
+      subtitle={`${ROLE_LABELS[recipient.role]} · ${jobLabel}`}
       action={
         phone ? (
           <IconButton
@@ -69,11 +72,8 @@ export default function ThreadScreen({ route }) {
   return (
     <Screen header={header} footer={renderFooter()}>
       <OfflineBanner />
-      {isInspector && (
-        <Notice
-          message={`Messages here go on the permit record${permit ? ` for ${permit.number}` : ""}.`}
-          style={styles.notice}
-        />
+      {isRecordNoticeShown && (
+        <Notice message="Messages here go on the permit record." style={styles.notice} />
       )}
       {errorMessage && <Notice tone="danger" message={errorMessage} style={styles.notice} />}
       {messages.length > 0 ? (

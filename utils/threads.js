@@ -36,22 +36,34 @@ export function getThreadSearchKey({ project, permit, recipient }) {
   ]);
 }
 
-function getPreview({ body, attachments }, isOwn) {
-  const text = body.replace(/\s+/g, " ") || pluralize("photo", attachments.length, true);
-  return isOwn ? `You: ${text}` : text;
+function getExcerpt(body, photos) {
+  return body.trim().replace(/\s+/g, " ") || pluralize("photo", photos.length, true);
 }
 
-/** Returns the row of a thread graph that has at least one message. */
-export function summarizeThread(graph, messages, unreadCount) {
+/** An unread message takes precedence over the user's draft. */
+function getPreview({ ownContactId }, lastMessage, unreadCount, draft) {
+  if (draft && unreadCount === 0) return `Draft: ${getExcerpt(draft.body, draft.photos)}`;
+  const excerpt = getExcerpt(lastMessage.body, lastMessage.attachments);
+  return lastMessage.senderId === ownContactId ? `You: ${excerpt}` : excerpt;
+}
+
+/** Returns the row of a thread graph that has a message or a draft. */
+export function summarizeThread(graph, messages, unreadCount, draft) {
   const lastMessage = messages.at(-1);
   return {
     ...graph,
     unreadCount,
-    preview: getPreview(lastMessage, lastMessage.senderId === graph.ownContactId),
-    lastMessageTimestamp: toTimestamp(lastMessage.sentAt),
+    preview: getPreview(graph, lastMessage, unreadCount, draft),
+    lastMessageTimestamp: lastMessage ? toTimestamp(lastMessage.sentAt) : null,
     hasFailedMessage: messages.some(({ state }) => state === "failed"),
-    isSending: lastMessage.state === "sending",
+    isSending: lastMessage?.state === "sending",
   };
+}
+
+/** Sorts summaries newest first, after those that hold only a draft. */
+export function compareThreadSummaries(first, second) {
+  const getRank = ({ lastMessageTimestamp }) => lastMessageTimestamp ?? Number.MAX_SAFE_INTEGER;
+  return getRank(second) - getRank(first);
 }
 
 /** Returns "1:30 PM" for today, then "Yesterday", a weekday within the week, and else the date. */

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { TextInput, View } from "react-native";
 
-import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { useMessageComposer } from "../../hooks/useMessageComposer";
 import { createThemedStyles, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, useTheme } from "../../styles";
 import { MAX_MESSAGE_LENGTH } from "../../utils/messages";
@@ -20,7 +19,6 @@ export default function Composer({ threadId, onSend }) {
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { colors } = useTheme();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const composer = useMessageComposer(threadId);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const { body, photos, characterCount } = composer;
@@ -36,7 +34,7 @@ export default function Composer({ threadId, onSend }) {
   }
 
   return (
-    <Footer style={isKeyboardVisible && styles.aboveKeyboard}>
+    <Footer>
       {photos.length > 0 && <DraftPhotoStrip photos={photos} onRemove={composer.removePhoto} />}
       {/* Inline, because iOS cannot present the picker while a modal is being dismissed. */}
       {isChoosingSource && (
@@ -99,7 +97,6 @@ export default function Composer({ threadId, onSend }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  aboveKeyboard: { paddingBottom: spacing.md },
   sources: { flexDirection: "row", gap: spacing.sm },
   source: { flexGrow: 1, flexShrink: 1 },
   counter: { textAlign: "right" },

@@ -15,7 +15,7 @@ const ROLE_TITLES = { inspector: "Inspectors", contractor: "Contractors" };
 /** Returns why a contact has no thread, or null when no reason is known. */
 function getNoThreadReason(contact, agency) {
   if (contact.role === "contractor") return contact.userId ? null : "Not on Greentag";
-  return agency.isMessagingEnabled ? null : "No messages at this agency";
+  return agency.isMessagingEnabled ? null : "This agency takes calls only";
 }
 
 /** The other people on a project. A row opens its thread, or calls where there is none. */
@@ -36,7 +36,7 @@ export default function ContactsSection({ contacts, agency, writableGraphs }) {
       return { actionLabel: "Message", onPress: () => setPermitChoices(graphs) };
     }
     const phone = getContactPhone(contact, agency);
-    const note = [getNoThreadReason(contact, agency), phone].filter(Boolean).join(" · ");
+    const note = [getNoThreadReason(contact, agency), phone].filter(Boolean).join("\n");
     return phone ? { note, actionLabel: "Call", onPress: () => callPhone(phone) } : { note };
   }
 

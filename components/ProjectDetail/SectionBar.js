@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import { createThemedStyles, MAX_BAR_FONT_SCALE } from "../../styles";
@@ -11,13 +11,14 @@ export default function SectionBar({ sections, selectedIndex, onSelect }) {
   const scrollViewRef = useRef(null);
   const isInSecondHalf = selectedIndex > sections.length / 2;
 
-  useEffect(() => {
+  const revealSelection = useCallback(() => {
     if (isInSecondHalf) {
       scrollViewRef.current.scrollToEnd();
     } else {
       scrollViewRef.current.scrollTo({ x: 0 });
     }
   }, [isInSecondHalf]);
+  useEffect(revealSelection, [revealSelection]);
 
   return (
     <ScrollView
@@ -25,6 +26,7 @@ export default function SectionBar({ sections, selectedIndex, onSelect }) {
       role="tablist"
       horizontal
       bounces={false}
+      onLayout={revealSelection}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.bar}
     >

@@ -16,7 +16,10 @@ export default function ThreadList({ summaries, isJobShown, onOpenThread, ...lis
       renderItem={({ item }) => (
         <ThreadCard
           summary={item}
-          timeLabel={formatThreadTime(item.lastMessageTimestamp, item.agency.timezone, now)}
+          timeLabel={
+            item.lastMessageTimestamp &&
+            formatThreadTime(item.lastMessageTimestamp, item.agency.timezone, now)
+          }
           isJobShown={isJobShown}
           onPress={onOpenThread}
         />

@@ -18,12 +18,31 @@ import testLogins from "../testLogins.json";
 import { createPreviewServices } from "./createPreviewServices";
 import FakeSystemDialog from "./fakes/FakeSystemDialog";
 
+// Makes the browser's controls look and grow as they do on a phone.
+const CONTROL_CSS = `
+  input, textarea { outline: none; }
+  textarea { field-sizing: content; }
+  div:has(> input[role="switch"]) > div:nth-child(2) { background: #fff !important; }
+`;
+
+/** Navigation rewrites the URL, so the tab remembers each option for the next reload. */
+function readOption(name) {
+  const value = new URLSearchParams(window.location.search).get(name);
+  if (value !== null) {
+    sessionStorage.setItem(name, value);
+  }
+  return sessionStorage.getItem(name);
+}
+
 function startPreview() {
-  const query = new URLSearchParams(window.location.search);
+  document.head.append(
+    Object.assign(document.createElement("style"), { textContent: CONTROL_CSS }),
+  );
+  const hasOverlay = readOption("overlay") !== "0";
   const services = createPreviewServices({
     ...readConfig(),
-    startTime: query.get("now"),
-    hasMap: query.get("map") !== "0",
+    startTime: readOption("now"),
+    hasMap: readOption("map") !== "0",
   });
   const store = getStore(services);
 
@@ -39,9 +58,7 @@ function startPreview() {
       <>
         <App services={services} />
         <FakeSystemDialog />
-        {query.get("overlay") !== "0" && (
-          <DevOverlay store={store} fakePushGateway={services.pushGateway} />
-        )}
+        {hasOverlay && <DevOverlay store={store} fakePushGateway={services.pushGateway} />}
       </>
     );
   });

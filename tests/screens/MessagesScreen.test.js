@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
+import { saveCredentials } from "../../context/store/credentials";
+import { createFakeServices } from "../support/createFakeServices";
 import {
   buildAccount,
   buildContact,
@@ -10,7 +12,9 @@ import {
   buildProject,
   buildThread,
 } from "../support/entities";
+import { createErrorResponse, createSyncResponse, startFakeServer } from "../support/fakeServer";
 import { renderApp } from "../support/renderApp";
+import { TOKENS } from "../support/storedSession";
 
 function renderMessages(rows) {
   return renderApp({
@@ -124,8 +128,47 @@ test("the empty state starts a conversation", async () => {
   expect(await screen.findByLabelText("Message")).toBeOnTheScreen();
 });
 
+test("a conversation that holds only a draft is listed", async () => {
+  await renderMessages();
+  pressButton("New message");
+  pressButton(/^Message Dana Whitfield/);
+  fireEvent.changeText(await screen.findByLabelText("Message"), "Half a thought");
+
+  pressButton("Back");
+
+  expect(await screen.findByText("Draft: Half a thought")).toBeOnTheScreen();
+});
+
 test("with nobody to message there is no New message button", async () => {
   await renderMessages({ threads: [] });
 
   expect(screen.queryByRole("button", { name: "New message" })).toBeNull();
+});
+
+describe("before the first sync", () => {
+  async function renderUnsynced(handleSync) {
+    const server = await startFakeServer({ "GET /sync": handleSync });
+    const services = createFakeServices({ apiUrl: server.apiUrl });
+    await saveCredentials(services, { ...TOKENS, userId: "user-1" });
+    await renderApp({ services, route: ROUTES.TABS, params: { screen: ROUTES.MESSAGES } });
+    return server;
+  }
+
+  test("a skeleton shows while it runs", async () => {
+    await renderUnsynced(() => new Promise(() => {}));
+
+    expect(screen.getByLabelText("Loading messages")).toBeOnTheScreen();
+  });
+
+  test("its failure offers a retry, which loads the threads", async () => {
+    const server = await renderUnsynced(() => createErrorResponse(500, "server_error"));
+    await screen.findByText("Couldn’t load your messages");
+    const changes = buildAccount({ messages: [buildMessage()] });
+    server.handlers["GET /sync"] = () => createSyncResponse({ isFullSync: true, changes });
+    server.handlers["POST /sync/refresh"] = () => ({ status: 202 });
+
+    pressButton("Try again");
+
+    expect(await screen.findByText("I will be there around ten.")).toBeOnTheScreen();
+  });
 });

@@ -1,14 +1,20 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { getJobLabel, getThreadSearchKey, summarizeThread } from "../../../utils/threads";
+import {
+  compareThreadSummaries,
+  getJobLabel,
+  getThreadSearchKey,
+  summarizeThread,
+} from "../../../utils/threads";
 import { selectAgenciesById } from "./agencies";
-import { createStableSelector, memoizeByReference } from "./memoize";
+import { createStableSelector, EMPTY_LIST, indexBy, memoizeByReference } from "./memoize";
 import {
   selectMessagesByThreadId,
   selectOwnContactIdsByThreadId,
   selectThreads,
   selectUnreadCountsByThreadId,
 } from "./messages";
+import { selectMessageDrafts } from "./outbox";
 import {
   selectContactsById,
   selectPermit,
@@ -77,16 +83,21 @@ export const selectWritableThreadGraphs = createSelector([selectThreadGraphs], (
 
 const createSummary = memoizeByReference(summarizeThread);
 
-/** The summary of each thread that has messages, newest first; see summarizeThread. */
+/** The summary of each thread that has a message or a draft, newest first; see summarizeThread. */
 export const selectThreadSummaries = createStableSelector(
-  [selectThreadGraphs, selectMessagesByThreadId, selectUnreadCountsByThreadId],
-  (graphs, messagesByThreadId, unreadCounts) =>
-    graphs
-      .filter(({ thread }) => messagesByThreadId[thread.id]?.length > 0)
-      .map((graph) =>
-        createSummary(graph, messagesByThreadId[graph.thread.id], unreadCounts[graph.thread.id]),
-      )
-      .sort((first, second) => second.lastMessageTimestamp - first.lastMessageTimestamp),
+  [selectThreadGraphs, selectMessagesByThreadId, selectUnreadCountsByThreadId, selectMessageDrafts],
+  (graphs, messagesByThreadId, unreadCounts, drafts) => {
+    const draftsByThreadId = indexBy(drafts);
+    return graphs
+      .flatMap((graph) => {
+        const { id } = graph.thread;
+        const messages = messagesByThreadId[id] ?? EMPTY_LIST;
+        const draft = draftsByThreadId[id];
+        if (messages.length === 0 && !draft) return [];
+        return createSummary(graph, messages, unreadCounts[id] ?? 0, draft);
+      })
+      .sort(compareThreadSummaries);
+  },
 );
 
 const filterByProject = memoizeByReference((graphs, projectId) =>
