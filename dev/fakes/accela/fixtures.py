@@ -17,9 +17,14 @@ def load_test_logins() -> list[Json]:
     return list(json.loads((FAKES_DIRECTORY.parent / "testLogins.json").read_text()))
 
 
+def _load_fixture_file(name: str) -> Json:
+    return tomllib.loads((FAKES_DIRECTORY / "fixtures" / name).read_text("utf-8"))
+
+
 def reset_state() -> None:
     context = get_context()
-    fixtures = tomllib.loads((FAKES_DIRECTORY / "fixtures" / "records.toml").read_text())
+    fixtures = _load_fixture_file("other_records.toml")
+    records = _load_fixture_file("sam_records.toml")["records"] + fixtures["records"]
     context.state = AccelaState()
     for login in load_test_logins():
         create_account(
@@ -32,7 +37,7 @@ def reset_state() -> None:
                 generate=fixtures["generated_accounts"].get(login["email"]),
             )
         )
-    create_records([RecordSpec(**record) for record in fixtures["records"]], logins=[])
+    create_records([RecordSpec(**record) for record in records], logins=[])
     for agency_id, day_offsets in fixtures["full_day_offsets"].items():
         today = context.get_local_now(agency_id).date()
         context.state.full_dates[agency_id] = [
