@@ -2,6 +2,7 @@
 
 from collections import Counter
 from collections.abc import Sequence
+from datetime import datetime
 from functools import partial
 from uuid import UUID
 
@@ -9,11 +10,12 @@ from sqlalchemy import select
 
 from app.agencies.connections import LinkExpiredError, call_with_link
 from app.clients.accela import AccelaError, TokenExpiredError
+from app.clock import get_now
 from app.config import get_settings
 from app.extensions import db
 from app.locks import hold_available_record_locks
 from app.models.agency import AgencyLink
-from app.models.project import PermitAccess
+from app.models.project import Permit, PermitAccess
 from app.polling.backoff import (
     DENIAL_ERRORS,
     OUTAGE_ERRORS,
@@ -36,13 +38,15 @@ Readers = dict[UUID, list[UUID]]
 
 def poll_agency_permits(agency_id: str, permit_ids: Sequence[UUID]) -> bool:
     """Poll permit_ids, and return whether agency_id could be read. The scheduler takes the rest."""
+    started_at = get_now()
     for start_index in range(0, len(permit_ids), POLL_BATCH_SIZE):
         if is_agency_paused(agency_id):
             request_polls(permit_ids[start_index:])
             commit()
             return False
+        batch_ids = permit_ids[start_index : start_index + POLL_BATCH_SIZE]
         try:
-            poll_batch(agency_id, permit_ids[start_index : start_index + POLL_BATCH_SIZE])
+            poll_batch(agency_id, exclude_polled_permits(batch_ids, started_at))
         except AccelaError as error:
             record_agency_failure(agency_id, error)
             # Not at once: a record that always fails would keep its whole agency paused.
@@ -50,6 +54,13 @@ def poll_agency_permits(agency_id: str, permit_ids: Sequence[UUID]) -> bool:
             commit()
             return False
     return True
+
+
+def exclude_polled_permits(permit_ids: Sequence[UUID], since: datetime) -> Sequence[UUID]:
+    """During a long list, other workers poll the permits that fall due."""
+    is_unpolled = Permit.last_polled_at.is_(None) | (Permit.last_polled_at <= since)
+    statement = select(Permit.id).where(match_any(Permit.id, permit_ids), is_unpolled)
+    return db.session.scalars(statement).all()
 
 
 def poll_batch(agency_id: str, permit_ids: Sequence[UUID]) -> None:

@@ -152,3 +152,11 @@ def test_two_hours_take_a_tenth_of_the_calls_of_polling_each_minute(accela_fake,
 
     call_count = sum(count for name, count in accela_fake.call_counts.items() if name != "batch")
     assert call_count * 10 <= len(users) * record_count * minute_count
+
+
+def test_long_list_skips_a_permit_that_another_worker_has_polled_meanwhile(accela_fake, permit):
+    permit.last_polled_at = NOW + timedelta(seconds=1)
+    commit()
+
+    assert permit_poller.poll_agency_permits("riverton", [permit.id])
+    assert accela_fake.call_counts == {}
