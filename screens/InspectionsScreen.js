@@ -21,6 +21,7 @@ import { useLinkedAgencies } from "../hooks/useLinkedAgencies";
 import { useOpenInspection } from "../hooks/useOpenInspection";
 import { useSyncStatus } from "../hooks/useSyncStatus";
 import { LIST_CONTENT_STYLE, SPACING } from "../styles";
+import { needsRelink } from "../utils/agencyLinkStatus";
 
 export default function InspectionsScreen() {
   const [listName, setListName] = useState("upcoming");
@@ -62,7 +63,7 @@ export default function InspectionsScreen() {
   const isCancelled = listName === "cancelled";
   const hasAgencies = linkedAgencies.length > 0;
   const linkNotices = linkedAgencies
-    .filter(({ link }) => link.status !== "active" || link.syncErrorCode)
+    .filter(({ link }) => needsRelink(link) || link.syncErrorCode)
     .map(({ agency, link }) => <AgencyLinkNotice key={link.id} agency={agency} link={link} />);
 
   const header = (

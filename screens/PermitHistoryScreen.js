@@ -19,6 +19,7 @@ import { ROUTES } from "../constants/routes";
 import { useOpenInspection } from "../hooks/useOpenInspection";
 import { usePermitHistory } from "../hooks/usePermitHistory";
 import { useSyncStatus } from "../hooks/useSyncStatus";
+import { needsRelink } from "../utils/agencyLinkStatus";
 import { isPermitBookable } from "../utils/permitProgress";
 import { getProjectTitle } from "../utils/projectSummary";
 
@@ -52,7 +53,7 @@ function PermitHistory({ history, navigation }) {
   const tiles = GROUPS.map((group) => ({ ...group, count: groups[group.value].length }));
   const selectedTile =
     tiles.find(({ value, count }) => (chosenValue ? value === chosenValue : count > 0)) ?? tiles[0];
-  const isBookable = isPermitBookable(permit) && link?.status === "active";
+  const isBookable = isPermitBookable(permit) && !(link && needsRelink(link));
   const sectionProps = { agency, today, onPress: openInspection };
 
   function openForm(type) {

@@ -16,6 +16,7 @@ import { useServices } from "../context/ServicesContext";
 import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useProjectGraph } from "../hooks/useProjectGraph";
 import { useRequestForm } from "../hooks/useRequestForm";
+import { needsRelink } from "../utils/agencyLinkStatus";
 import { formatDate } from "../utils/dates";
 import { getErrorMessage } from "../utils/errorMessages";
 import { getInspectionTitle, isDraft } from "../utils/inspectionStatus";
@@ -94,7 +95,7 @@ function RequestForm({ projectGraph, params, navigation }) {
   const footer = form.permit && (
     <SubmitFooter
       label={getSubmitLabel(form.values)}
-      blocker={link?.status === "active" ? form.blocker : `Re-link ${agency.name} to book`}
+      blocker={link && needsRelink(link) ? `Re-link ${agency.name} to book` : form.blocker}
       errorMessage={error && getErrorMessage(error)}
       isPending={submission.isPending}
       onSubmit={submission.run}

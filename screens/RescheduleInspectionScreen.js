@@ -14,6 +14,7 @@ import { useAsyncAction } from "../hooks/useAsyncAction";
 import { useInspectionGraph } from "../hooks/useInspectionGraph";
 import { usePhoneCall } from "../hooks/usePhoneCall";
 import { useRescheduleForm } from "../hooks/useRescheduleForm";
+import { needsRelink } from "../utils/agencyLinkStatus";
 import { formatDate } from "../utils/dates";
 import { getErrorMessage } from "../utils/errorMessages";
 import { getInspectionDate, getTimeLabel } from "../utils/inspectionSchedule";
@@ -62,7 +63,7 @@ function RescheduleForm({ graph, onDone }) {
       label={
         values.preferredDate ? `Move to ${formatDate(values.preferredDate)}` : "Move inspection"
       }
-      blocker={link?.status === "active" ? form.blocker : `Re-link ${agency.name} to reschedule`}
+      blocker={link && needsRelink(link) ? `Re-link ${agency.name} to reschedule` : form.blocker}
       errorMessage={submission.error && getErrorMessage(submission.error)}
       isPending={submission.isPending}
       onSubmit={submission.run}

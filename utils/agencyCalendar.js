@@ -11,7 +11,7 @@ import {
   listDates,
 } from "./dates";
 
-export const MAX_DAYS_AHEAD = 30;
+const MAX_DAYS_AHEAD = 30;
 
 const DAY_LABELS = {
   date_closed: "Closed",
@@ -25,7 +25,7 @@ function findClosure(date, agency) {
   return agency.closedDates.find((closure) => closure.date === date);
 }
 
-export function isBusinessDay(date, agency) {
+function isBusinessDay(date, agency) {
   return agency.workDays.includes(getIsoWeekday(date)) && !findClosure(date, agency);
 }
 

@@ -16,7 +16,7 @@ export function getInspectionDate(inspection, agency) {
 }
 
 /** Returns {startAt, endAt} in epoch milliseconds for the window (am, pm, any or null) on date. */
-export function getWindowBounds(date, window, agency) {
+function getWindowBounds(date, window, agency) {
   const { am, pm } = agency.windowHours;
   return {
     startAt: getLocalTimestamp(date, (window === "pm" ? pm : am).start, agency.timezone),

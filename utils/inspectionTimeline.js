@@ -32,7 +32,7 @@ export function listTimelineSteps(inspection, { timezone }, today) {
       label,
       tone,
       timeLabel: hasTime ? `${formatDay(entry.at)}, ${time}` : formatDay(entry.at),
-      detail: entry.scheduledAt ? `for ${formatDay(entry.scheduledAt)}` : null,
+      detail: entry.scheduledAt ? `For ${formatDay(entry.scheduledAt)}` : null,
     };
   });
 }

@@ -14,8 +14,8 @@ import DateTile from "./DateTile";
 import InspectionStatusBadge from "./InspectionStatusBadge";
 
 function getTimeText(inspection, agency) {
-  if (inspection.status === "completed" || inspection.status === "cancelled") return null;
-  return getTimeLabel(inspection, agency);
+  const isOver = inspection.status === "completed" || inspection.status === "cancelled";
+  return isOver || getArrivalLabel(inspection, agency) ? null : getTimeLabel(inspection, agency);
 }
 
 function getCaption({ inspection, agency, project, permit }) {

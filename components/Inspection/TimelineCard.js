@@ -25,15 +25,19 @@ export default function TimelineCard({ steps }) {
                 {!isLast && <View style={styles.line} />}
               </View>
               <View style={[styles.texts, !isLast && styles.spacedTexts]}>
-                <AppText variant="label" style={styles.label}>
-                  {label}
-                  {detail ? (
-                    <AppText variant="bodySmall" color="textSecondary">{` ${detail}`}</AppText>
-                  ) : null}
-                </AppText>
-                <AppText variant="caption" color="textSecondary" style={styles.time}>
-                  {timeLabel}
-                </AppText>
+                <View style={styles.titleRow}>
+                  <AppText variant="label" style={styles.label}>
+                    {label}
+                  </AppText>
+                  <AppText variant="caption" color="textSecondary">
+                    {timeLabel}
+                  </AppText>
+                </View>
+                {detail ? (
+                  <AppText variant="caption" color="textSecondary">
+                    {detail}
+                  </AppText>
+                ) : null}
               </View>
             </View>
           );
@@ -48,13 +52,14 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   rail: { alignItems: "center", paddingTop: DOT_OFFSET },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
   line: { flex: 1, width: 2, marginBottom: -DOT_OFFSET, backgroundColor: colors.primaryBorder },
-  texts: {
-    flex: 1,
+  texts: { flex: 1 },
+  spacedTexts: { paddingBottom: spacing.cardGap },
+  titleRow: {
     flexDirection: "row",
-    alignItems: "baseline",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
     columnGap: spacing.sm,
   },
-  spacedTexts: { paddingBottom: spacing.cardGap },
-  label: { flex: 1 },
-  time: { maxWidth: "50%", textAlign: "right" },
+  label: { flexShrink: 1 },
 }));

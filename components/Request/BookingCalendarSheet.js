@@ -40,7 +40,7 @@ export default function BookingCalendarSheet({ calendar, days, value, onSelect, 
       footer={
         <Notice
           tone={errorMessage ? "danger" : "primary"}
-          message={errorMessage ?? "Shaded days are open. Tap any other to see why not."}
+          message={errorMessage ?? "Shaded days are open."}
         />
       }
     >

@@ -21,7 +21,8 @@ export default function DateField({ label, calendar, availabilityStatus, value, 
   const days = listBookingDays(calendar);
   const earliestDate = days.find((day) => !day.errorCode)?.date;
   const errorMessage = value ? getDateErrorMessage(value, calendar) : null;
-  const cutoffNotice = earliestDate && getCutoffNotice(value ?? earliestDate, calendar);
+  const isCutoffNear = Boolean(earliestDate) && (!value || value === earliestDate);
+  const cutoffNotice = isCutoffNear && getCutoffNotice(earliestDate, calendar);
 
   return (
     <>
@@ -33,9 +34,7 @@ export default function DateField({ label, calendar, availabilityStatus, value, 
       >
         <DateStrip days={days} value={value} onChange={onChange} />
       </Field>
-      {cutoffNotice && !errorMessage ? (
-        <Notice tone="warning" icon="time" message={cutoffNotice} />
-      ) : null}
+      {cutoffNotice ? <Notice tone="warning" icon="time" message={cutoffNotice} /> : null}
       {!earliestDate && (
         <Notice
           tone="warning"

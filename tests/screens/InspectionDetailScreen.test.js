@@ -147,7 +147,8 @@ describe("a result", () => {
     expect(screen.getByText("Mon, Mar 2, 10:42 AM PST · Dana Whitfield")).toBeVisible();
     expect(screen.getByText("Fix before covering.")).toBeVisible();
     expect(screen.getByText("Feb 26, 2:10 PM")).toBeVisible();
-    expect(screen.getByText("Moved by the agency for Mar 2")).toBeVisible();
+    expect(screen.getByText("Moved by the agency")).toBeVisible();
+    expect(screen.getByText("For Mar 2")).toBeVisible();
   });
 
   test("without a time never shows midnight", async () => {

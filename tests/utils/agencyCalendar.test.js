@@ -3,6 +3,7 @@ import {
   getDateErrorCode,
   getDateErrorMessage,
   getEarliestDate,
+  intersectAvailableDates,
 } from "../../utils/agencyCalendar";
 import { buildAgency } from "../support/entities";
 
@@ -74,4 +75,25 @@ test.each([
 
 test("an agency without a cutoff has no notice", () => {
   expect(getCutoffNotice("2027-01-13", buildCalendar("2027-01-12T10:00:00-08:00"))).toBeNull();
+});
+
+describe("intersectAvailableDates", () => {
+  const fetchedAt = "2027-01-12T10:00:00-08:00";
+
+  test("keeps the dates that every type has, ignoring types without a calendar", () => {
+    const lookups = [
+      { dates: ["2027-01-13", "2027-01-14"], fetchedAt },
+      { dates: ["2027-01-14", "2027-01-15"], fetchedAt },
+      { dates: null, fetchedAt },
+      undefined,
+    ];
+
+    expect(intersectAvailableDates(lookups, buildCalendar(fetchedAt))).toEqual(["2027-01-14"]);
+  });
+
+  test("does not treat days beyond an old lookup's range as full", () => {
+    const calendar = buildCalendar("2027-01-13T10:00:00-08:00");
+
+    expect(intersectAvailableDates([{ dates: [], fetchedAt }], calendar)).toEqual(["2027-02-12"]);
+  });
 });

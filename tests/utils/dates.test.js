@@ -9,6 +9,7 @@ import {
   getIsoWeekday,
   getLocalDate,
   getLocalTimestamp,
+  listMonthWeeks,
 } from "../../utils/dates";
 
 const LOS_ANGELES = "America/Los_Angeles";
@@ -75,4 +76,14 @@ test.each([
 
 test("formatClockTime writes a 12-hour time", () => {
   expect(formatClockTime("15:00")).toBe("3:00 PM");
+});
+
+test("listMonthWeeks pads the first week and has only the weeks that the month needs", () => {
+  expect(listMonthWeeks("2027-01")[0]).toEqual([
+    ...Array(5).fill(null),
+    "2027-01-01",
+    "2027-01-02",
+  ]);
+  expect(listMonthWeeks("2027-01")).toHaveLength(6);
+  expect(listMonthWeeks("2026-02")).toHaveLength(4);
 });
