@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
+import { syncChanges } from "../../context/store/thunks/sync";
 import {
   buildAccount,
   buildAgency,
@@ -15,7 +16,10 @@ const ALDER = buildAgency();
 const MARLOW = buildAgency({ id: "agency-2", name: "Marlow County", jurisdiction: "Oregon" });
 const NEW_ACCOUNT = { users: [buildUser()] };
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+async function pressButton(name) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
 
 async function renderLinkAgencies(account, handlers) {
   const server = await startFakeServer({
@@ -27,6 +31,7 @@ async function renderLinkAgencies(account, handlers) {
     ...handlers,
   });
   const app = await renderApp({ account, apiUrl: server.apiUrl, route: ROUTES.LINK_AGENCIES });
+  await app.dispatch(syncChanges());
   return { ...app, server };
 }
 

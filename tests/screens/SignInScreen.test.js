@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { buildAccount, buildUser } from "../support/entities";
 import { createErrorResponse, startFakeServer } from "../support/fakeServer";
+import { holdTimers } from "../support/heldTimers";
 import { renderApp } from "../support/renderApp";
 import { TOKENS } from "../support/storedSession";
 
@@ -113,6 +114,17 @@ test("a slow server shows progress and takes no second request", async () => {
   submitEmail();
 
   expect(screen.getByRole("button", { name: "Send code", busy: true })).toBeDisabled();
+});
+
+test("a request that takes 15 seconds times out with a retry button", async () => {
+  await openSheet({ "POST /auth/code": () => new Promise(() => {}) });
+  const timers = holdTimers([15_000]);
+  submitEmail();
+
+  await act(() => timers.fire(15_000));
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/timed out/);
+  expect(screen.getByRole("button", { name: "Try again" })).toBeEnabled();
 });
 
 test("a server error shows a message and a retry button", async () => {
