@@ -8,7 +8,8 @@ import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 
-function getVisitText({ todayVisits, tomorrowVisits }) {
+function getVisitText({ todayVisits, tomorrowVisits, isComplete }) {
+  if (!isComplete) return "Checking your day…";
   if (todayVisits.length > 0) return `${todayVisits.length} today`;
   return tomorrowVisits.length > 0 ? `${tomorrowVisits.length} tomorrow` : "Nothing today";
 }
@@ -18,7 +19,7 @@ export default function TodayStrip() {
   const navigation = useNavigation();
   const today = useToday();
   const visitText = getVisitText(today);
-  const attentionCount = today.attentionItems.length;
+  const attentionCount = today.isComplete ? today.attentionItems.length : 0;
   const attentionText =
     attentionCount > 0 && `${attentionCount} ${attentionCount === 1 ? "needs" : "need"} attention`;
 
