@@ -252,6 +252,7 @@ def upgrade() -> None:
         sa.Column("inspection_types", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("holds", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("estimated_expiry_date", sa.Date(), nullable=True),
+        sa.Column("is_importing", sa.Boolean(), nullable=False),
         sa.Column("last_polled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("holds_read_at", sa.DateTime(timezone=True), nullable=True),
