@@ -62,6 +62,8 @@ class Permit(UuidPrimaryKey, Base):
     # [{"name", "message", "isBlocking"}]
     holds: Mapped[list[JsonObject]] = mapped_column(default=list)
     estimated_expiry_date: Mapped[date | None]
+    # True from the import until a poll has read the record's inspection types and inspections.
+    is_importing: Mapped[bool] = mapped_column(default=False)
     # None until the first poll, which notifies nobody.
     last_polled_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
     # None while no active link can read the record.

@@ -81,6 +81,8 @@ def update_read_times(permit: Permit, snapshot: Snapshot, activity: Activity) ->
         permit.holds_read_at = now
     if snapshot.types and not is_transient_failure(snapshot.types):
         permit.types_read_at = now
+    if permit.types_read_at and not is_transient_failure(snapshot.inspections):
+        permit.is_importing = False
     # Some agencies offer a type only after the preceding one has passed.
     result_change_at = activity.last_result_change_at
     if permit.types_read_at and result_change_at and result_change_at > permit.types_read_at:

@@ -133,7 +133,9 @@ def load_or_build_permits(agency_id: str, records: Sequence[Record]) -> list[Per
     permits_by_external_id = {permit.external_id: permit for permit in permits}
     return [
         permits_by_external_id.get(record.external_id)
-        or Permit(id=uuid4(), agency_id=agency_id, external_id=record.external_id)
+        or Permit(
+            id=uuid4(), agency_id=agency_id, external_id=record.external_id, is_importing=True
+        )
         for record in records
     ]
 

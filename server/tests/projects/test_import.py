@@ -7,7 +7,13 @@ from app.extensions import db
 from app.projects import record_import
 from tests.factories import create_user
 from tests.settings import NOW
-from tests.sync_helpers import get_sync_page, list_entities, list_values, run_link_refresh
+from tests.sync_helpers import (
+    get_sync_page,
+    list_entities,
+    list_values,
+    run_due_reads,
+    run_link_refresh,
+)
 
 
 @pytest.fixture
@@ -157,3 +163,18 @@ def test_query_count_of_an_import_does_not_grow_with_its_records(accela_fake):
         return len(statements)
 
     assert count_queries(12) <= count_queries(2)
+
+
+@pytest.mark.parametrize("operation", ["list_inspection_types", "list_inspections"])
+def test_permit_is_importing_until_its_types_and_inspections_are_read(
+    accela_fake, client, user, link, clock, operation
+):
+    accela_fake.create_record(user)
+    accela_fake.add_fault("unavailable", operation=operation)
+    run_link_refresh(link)
+    assert list_values(client, "permits", "isImporting") == [True]
+
+    clock.advance(minutes=5)
+    run_due_reads()
+
+    assert list_values(client, "permits", "isImporting") == [False]

@@ -28,6 +28,7 @@ class PermitSchema(CamelCaseSchema):
     required_inspection_types = fields.List(fields.String(), **REQUIRED)
     holds = fields.List(fields.Nested(HoldSchema), **REQUIRED)
     estimated_expiry_date = fields.Date(**NULLABLE)
+    is_importing = fields.Boolean(**REQUIRED)
 
 
 PERMITS = Collection(
