@@ -1,6 +1,6 @@
-import { getStore } from "../../context/store";
-import { startStore } from "../../context/store/lifecycle";
-import { selectIsCacheLoaded, selectSessionStatus } from "../../context/store/selectors/session";
+import { launchApp } from "./launchApp";
+
+export { selectHasStarted, terminateStore, waitForState } from "./launchApp";
 
 const runningApps = new Set();
 
@@ -8,50 +8,17 @@ afterEach(async () => {
   await Promise.all([...runningApps].map((app) => app.stop()));
 });
 
-/** Resolves with the first truthy value of `selectValue` on the state of `store`. */
-export function waitForState(store, selectValue) {
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe(checkState);
-    checkState();
-
-    function checkState() {
-      const value = selectValue(store.getState());
-      if (value) {
-        unsubscribe();
-        resolve(value);
-      }
-    }
-  });
-}
-
-/** Whether the app has started: its whole cache is loaded, or nobody is signed in. */
-export function selectHasStarted(state) {
-  return selectIsCacheLoaded(state) || selectSessionStatus(state) === "signed_out";
-}
-
-/** Acts as the end of the app's process: requests are aborted and only storage remains. */
-export function terminateStore(store) {
-  return store.dispatch((dispatch, getState, { runtime }) => runtime.session?.close());
-}
-
 /**
- * Starts the app's store and listeners without any UI, on the storage of `deviceServices`. It is
- * stopped after the test. `restart()` resolves with a new app on the same storage.
+ * Launches the app on the storage of `deviceServices`, and stops it after the test. `restart()`
+ * resolves with a new app on the same storage.
  */
 export async function startApp(deviceServices) {
-  const services = { ...deviceServices };
-  const store = getStore(services);
-  const stopListeners = startStore(services);
+  const launchedApp = await launchApp(deviceServices);
   const app = {
-    services,
-    store,
-    dispatch: store.dispatch,
-    select: (selector, ...parameters) => selector(store.getState(), ...parameters),
-    waitFor: (selectValue) => waitForState(store, selectValue),
+    ...launchedApp,
     async stop() {
       runningApps.delete(app);
-      stopListeners();
-      await terminateStore(store);
+      await launchedApp.stop();
     },
     async restart() {
       await app.stop();
@@ -59,6 +26,5 @@ export async function startApp(deviceServices) {
     },
   };
   runningApps.add(app);
-  await app.waitFor(selectHasStarted);
   return app;
 }
