@@ -25,7 +25,7 @@ import { Platform } from "react-native";
  *   permission.
  * @property {(reminders: (LocalNotification & {at: number})[]) => Promise<void>} replaceScheduled
  *   Replaces every scheduled notification. at is a future instant in epoch milliseconds.
- * @property {(count: number) => Promise<void>} setBadgeCount
+ * @property {(count: number) => Promise<void>} setBadgeCount Sets the app icon's badge on iOS.
  */
 
 const CHANNEL_ID = "updates";
@@ -37,12 +37,29 @@ function toLocalNotification({ request }) {
   return { id: request.identifier, title, body, data };
 }
 
+/** iOS stores data as userInfo, a property list, which cannot hold null. */
+function omitEmptyValues(data = {}) {
+  return Object.fromEntries(
+    Object.entries(data).filter(([, value]) => value !== null && value !== undefined),
+  );
+}
+
 function scheduleNotification({ id, title, body, data }, trigger) {
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data, sound: true },
+    content: { title, body, data: omitEmptyValues(data), sound: true },
     trigger,
   });
+}
+
+/** Idempotent. Without the channel Android files a notification under "Miscellaneous". */
+async function ensureChannel() {
+  if (Platform.OS === "android") {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: "Inspections and messages",
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
 }
 
 /** Android reports the status "denied" before the first prompt too, so canAskAgain decides. */
@@ -55,13 +72,8 @@ async function getPermission() {
 }
 
 async function register() {
-  if (Platform.OS === "android") {
-    // Android 13 shows the permission prompt only once a channel exists.
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: "Inspections and messages",
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
+  // Android 13 shows the permission prompt only once a channel exists.
+  await ensureChannel();
   const permission = await getPermission();
   if (permission !== "undetermined") {
     return permission === "granted";
@@ -71,6 +83,7 @@ async function register() {
 
 async function display(notification) {
   if ((await getPermission()) === "granted") {
+    await ensureChannel();
     await scheduleNotification(notification, { channelId: CHANNEL_ID });
   }
 }
@@ -80,6 +93,7 @@ async function scheduleReminders(reminders) {
   if ((await getPermission()) !== "granted") {
     return;
   }
+  await ensureChannel();
   const soonestFirst = [...reminders].sort((first, second) => first.at - second.at);
   for (const reminder of soonestFirst.slice(0, MAX_SCHEDULED_COUNT)) {
     await scheduleNotification(reminder, {
@@ -90,8 +104,14 @@ async function scheduleReminders(reminders) {
   }
 }
 
+/**
+ * On Android a count of 0 dismisses every notification of the app, including an unread result.
+ * Its launchers derive the badge from the notifications on display.
+ */
 async function setBadgeCount(count) {
-  await Notifications.setBadgeCountAsync(count);
+  if (Platform.OS === "ios") {
+    await Notifications.setBadgeCountAsync(count);
+  }
 }
 
 function onNotification(handler) {

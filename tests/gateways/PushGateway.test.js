@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import { createPushGateway } from "../../gateways/PushGateway";
 
@@ -12,6 +13,7 @@ jest.mock("expo-notifications", () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
@@ -58,6 +60,29 @@ test("display does nothing without permission", async () => {
   await createPushGateway().display(NOTIFICATION);
 
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test("display omits null and undefined values from data", async () => {
+  const data = { inspectionId: "inspection-1", threadId: null, agencyId: undefined };
+
+  await createPushGateway().display({ ...NOTIFICATION, data });
+
+  const [{ content }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(content.data).toStrictEqual({ inspectionId: "inspection-1" });
+});
+
+test("display creates the Android channel when register has not run", async () => {
+  await createPushGateway().display(NOTIFICATION);
+
+  const channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+  expect(channelIds).toEqual(Platform.select({ android: ["updates"], ios: [] }));
+});
+
+test("setBadgeCount skips Android, where a count of 0 dismisses every notification", async () => {
+  await createPushGateway().setBadgeCount(0);
+
+  const expectedCalls = Platform.select({ android: [], ios: [[0]] });
+  expect(Notifications.setBadgeCountAsync.mock.calls).toEqual(expectedCalls);
 });
 
 test("onTap reports the tap that launched the app and clears it", () => {
