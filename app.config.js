@@ -7,11 +7,11 @@ const IOS_MAPS_KEY = process.env.GOOGLE_MAPS_IOS_API_KEY || undefined;
 const BRAND_GREEN = "#2E7D32";
 
 // Added by libraries' manifests or by the project template, and never requested by the app.
+// WRITE_EXTERNAL_STORAGE stays: expo-image-picker opens no camera without it before Android 10.
 const UNUSED_ANDROID_PERMISSIONS = [
   "READ_CALENDAR",
   "WRITE_CALENDAR",
   "READ_EXTERNAL_STORAGE",
-  "WRITE_EXTERNAL_STORAGE",
   "SYSTEM_ALERT_WINDOW",
 ];
 

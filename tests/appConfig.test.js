@@ -54,6 +54,7 @@ test("the Android manifest adds only the permissions in use", () => {
     "ACCESS_FINE_LOCATION",
     "INTERNET",
     "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
   ]);
 });
 
