@@ -48,6 +48,8 @@ export default function TextField({
         aria-label={accessibilityLabel}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.textSecondary}
+        // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={!inputProps.multiline}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[
@@ -65,5 +67,5 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { maxHeight: 160, textAlignVertical: "top" },
+  multiline: { textAlignVertical: "top" },
 });

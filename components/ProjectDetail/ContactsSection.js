@@ -41,7 +41,8 @@ export default function ContactsSection({ contacts, agency, writableGraphs }) {
   }
 
   return (
-    <ScrollView contentContainerStyle={LIST_CONTENT_STYLE}>
+    // Taps in the sheet pass through this ScrollView, which would spend one on the keyboard.
+    <ScrollView contentContainerStyle={LIST_CONTENT_STYLE} keyboardShouldPersistTaps="handled">
       {contacts.length === 0 && (
         <EmptyState
           icon="people"
