@@ -4,7 +4,6 @@ import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
 
 import { ROUTES } from "../constants/routes";
-import { useServices } from "../context/ServicesContext";
 import { useSession } from "../hooks/useSession";
 import InspectionDetailScreen from "../screens/InspectionDetailScreen";
 import LinkAgenciesScreen from "../screens/LinkAgenciesScreen";
@@ -17,9 +16,9 @@ import SignInScreen from "../screens/SignInScreen";
 import ThreadScreen from "../screens/ThreadScreen";
 import TodayScreen from "../screens/TodayScreen";
 import { useTheme } from "../styles";
-import { LINKING_CONFIG } from "./linking";
 import { createNavigationTheme } from "./navigationTheme";
 import TabNavigator from "./TabNavigator";
+import { useLinkingOptions } from "./useLinkingOptions";
 
 const Stack = createNativeStackNavigator();
 
@@ -48,10 +47,10 @@ function getScreens({ isSignedIn, isFirstTimeUser }) {
 
 export default function AppNavigator() {
   const theme = useTheme();
-  const { deepLinks } = useServices();
-  const screens = getScreens(useSession());
+  const session = useSession();
+  const screens = getScreens(session);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const linking = useMemo(() => ({ ...deepLinks, config: LINKING_CONFIG }), [deepLinks]);
+  const linking = useLinkingOptions(session);
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking}>
