@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import * as ImagePicker from "expo-image-picker";
 
 /**
@@ -19,9 +20,12 @@ import * as ImagePicker from "expo-image-picker";
  * @property {(options: {source: "camera" | "library", limit: number}) =>
  *   Promise<{photos: Photo[], isDenied: boolean}>} pick photos is empty if the user cancelled or
  *   the camera permission is denied.
+ * @property {() => Promise<Photo[]>} recoverPick Resolves, once, with the photos of a pick during
+ *   which Android ended the app's process; otherwise with none.
  * @property {(photo: {id: string}) => string} getUri
  * @property {(photo: Photo) => Promise<object>} createFormPart The value for FormData.append.
  * @property {(photo: {id: string}) => Promise<void>} remove Call it once the photo is sent or discarded.
+ * @property {() => Promise<void>} clearCache Deletes the downloaded attachments.
  */
 
 const PICKER_OPTIONS = {
@@ -65,9 +69,15 @@ async function pick({ source, limit }) {
   return { photos: await Promise.all(assets.map(storeAsset)), isDenied: false };
 }
 
+async function recoverPick() {
+  const result = await ImagePicker.getPendingResultAsync();
+  return Promise.all((result?.assets ?? []).map(storeAsset));
+}
+
 /** @type {Photos} */
 export const photos = {
   pick,
+  recoverPick,
   getUri: (photo) => getPhotoFile(photo).uri,
   async createFormPart(photo) {
     const { uri, name } = getPhotoFile(photo);
@@ -78,5 +88,8 @@ export const photos = {
     if (file.exists) {
       file.delete();
     }
+  },
+  async clearCache() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };

@@ -3,6 +3,7 @@ import { useDispatch } from "react-redux";
 
 import { useServices } from "../context/ServicesContext";
 import { sendMessage } from "../context/store/thunks/messages";
+import { pickPhotos } from "../context/store/thunks/photos";
 import { getErrorMessage, getFieldErrorMessage } from "../utils/errorMessages";
 import { isPhotoWithinLimits, MAX_MESSAGE_LENGTH, MAX_PHOTO_COUNT } from "../utils/messages";
 import { countCharacters } from "../utils/requestValidation";
@@ -58,7 +59,7 @@ export function useMessageComposer(threadId) {
     // Android may end the app's process while the camera is open.
     flushDraft();
     try {
-      const { photos, isDenied } = await services.photos.pick({ source, limit });
+      const { photos, isDenied } = await dispatch(pickPhotos({ threadId, source, limit }));
       await (isDenied ? offerCameraSettings() : attachPhotos(photos));
     } catch {
       setActionError(getErrorMessage({ code: "invalid_image" }));

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../components/ui/Icon";
 import { ROUTES } from "../constants/routes";
 import { useNotificationTaps } from "../hooks/useNotificationTaps";
+import { usePhotoRecovery } from "../hooks/usePhotoRecovery";
 import { useUnreadCount } from "../hooks/useUnreadCount";
 import InspectionsScreen from "../screens/InspectionsScreen";
 import MessagesScreen from "../screens/MessagesScreen";
@@ -37,6 +38,7 @@ export default function TabNavigator() {
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
   useNotificationTaps();
+  usePhotoRecovery();
 
   const screenOptions = {
     headerShown: false,

@@ -2,6 +2,7 @@
 export const LOOKUP_IDS = {
   supportedAgencies: "supportedAgencies",
   firstProjectIds: "firstProjectIds",
+  photoPickThreadId: "photoPickThreadId",
   getAvailableDatesId: (permitId, type) => `availableDates:${permitId}:${type}`,
   getRouteId: (projectId) => `route:${projectId}`,
   getGeocodeId: (projectId) => `geocode:${projectId}`,

@@ -6,6 +6,7 @@ import { photos } from "../../gateways/photos";
 jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-image-picker", () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: "compatible" },
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -66,3 +67,25 @@ test("a cancelled picker yields no photos", async () => {
     isDenied: false,
   });
 });
+
+test("recoverPick stores the photo of a pending result", async () => {
+  const cachedFile = new File(Paths.cache, "pending.jpg");
+  cachedFile.write("pending bytes");
+  ImagePicker.getPendingResultAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: cachedFile.uri, width: 40, height: 30 }],
+  });
+
+  const [photo] = await photos.recoverPick();
+
+  expect(await new File(photos.getUri(photo)).text()).toBe("pending bytes");
+});
+
+test.each([null, { code: "E_PICKER", message: "Failed" }])(
+  "recoverPick yields no photos for the pending result %j",
+  async (result) => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await photos.recoverPick()).toEqual([]);
+  },
+);

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildMessage } from "../support/entities";
 import { startFakeServer } from "../support/fakeServer";
-import { pressButton, renderThread, THREAD_ROUTE } from "../support/renderThread";
+import { pressButton, renderThread, THREAD_ROUTE, typeMessage } from "../support/renderThread";
 
 const ATTACHMENTS = ["a1", "a2"].map((id) => ({ id, width: 400, height: 300 }));
 
@@ -24,6 +24,21 @@ test("a photo without text is queued offline and still shows after a restart", a
   const image = await screen.findByTestId("attachment-image");
   expect(image).toHaveProp("source", [{ uri: app.services.photos.getUri({ id: photoId }) }]);
   expect(screen.getByText(/Sending…$/)).toBeOnTheScreen();
+});
+
+test("a photo taken while Android ends the process joins its draft at the next start", async () => {
+  const app = await renderThread();
+  const { photos } = app.services;
+  photos.pick = jest.fn(() => new Promise(() => {}));
+  typeMessage("Here is the header");
+  await addPhotos("Take photo");
+  await waitFor(() => expect(photos.pick).toHaveBeenCalled());
+  photos.pendingCount = 1;
+
+  await app.restart();
+
+  expect(await screen.findByRole("button", { name: "Remove photo 1" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("Here is the header");
 });
 
 test("removing a photo from the draft deletes its file", async () => {

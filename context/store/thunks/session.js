@@ -26,6 +26,7 @@ function endSession({ wasExpired }) {
         await Promise.allSettled([
           services.pushGateway.unregister(),
           services.backgroundSync.unregister(),
+          services.photos.clearCache(),
         ]);
         if (!wasExpired) {
           await removePhotos(services, listUnsentPhotos(getState().local));

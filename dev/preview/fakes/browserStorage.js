@@ -34,10 +34,12 @@ export const fakePhotos = {
     const photos = await Promise.all((assets ?? []).slice(0, limit).map(storeAsset));
     return { photos, isDenied: false };
   },
+  recoverPick: async () => [],
   getUri,
   async createFormPart(photo) {
     const blob = await (await fetch(getUri(photo))).blob();
     return new File([blob], `${photo.id}.jpg`, { type: photo.mimeType });
   },
   remove: async ({ id }) => localStorage.removeItem(PHOTO_KEY_PREFIX + id),
+  async clearCache() {},
 };

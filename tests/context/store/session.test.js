@@ -99,6 +99,14 @@ test("signing out, also offline, deletes the database and the tokens", async () 
   expect(services.backgroundSync.unregister).toHaveBeenCalled();
 });
 
+test("signOut deletes the downloaded attachments", async () => {
+  const { app, services } = await startSignedInApp({ isOnline: false });
+
+  await app.dispatch(signOut());
+
+  expect(services.photos.clearCache).toHaveBeenCalled();
+});
+
 test("a failed account deletion keeps the session", async () => {
   const { app } = await startSignedInApp({ handlers: { "DELETE /me": () => ({ status: 500 }) } });
 

@@ -9,7 +9,7 @@ const IMAGE_BYTES = Buffer.from(
 
 /**
  * Returns a Photos gateway. Each pick yields pickCount photos of byteCount bytes; storedIds holds
- * the photos that are in durable storage.
+ * the photos that are in durable storage. recoverPick yields pendingCount photos, once.
  */
 export function createFakePhotos() {
   function storePhoto() {
@@ -21,6 +21,7 @@ export function createFakePhotos() {
   const photos = {
     isCameraDenied: false,
     pickCount: 1,
+    pendingCount: 0,
     byteCount: IMAGE_BYTES.length,
     storedIds: new Set(),
 
@@ -29,12 +30,18 @@ export function createFakePhotos() {
       const length = isDenied ? 0 : Math.min(photos.pickCount, limit);
       return { photos: Array.from({ length }, storePhoto), isDenied };
     },
+    async recoverPick() {
+      const length = photos.pendingCount;
+      photos.pendingCount = 0;
+      return Array.from({ length }, storePhoto);
+    },
     getUri: ({ id }) => `file:///unsent-photos/${id}.png`,
     createFormPart: async ({ id, mimeType }) =>
       new File([IMAGE_BYTES], `${id}.png`, { type: mimeType }),
     async remove({ id }) {
       photos.storedIds.delete(id);
     },
+    clearCache: jest.fn(async () => {}),
   };
   return photos;
 }
