@@ -48,12 +48,19 @@ def test_agency_without_messaging_forbids_comments(create_citizen):
 
 def test_batch_answers_in_order_and_counts_sub_requests(client, citizen):
     paths = [f"/v4/records/{citizen.record_id}/inspections", "/v4/records/UNKNOWN/inspections"]
-    body = [{"method": "GET", "relativeUrl": path} for path in paths]
+    headers = {"Authorization": citizen.tokens["access_token"]}
+    body = [{"method": "GET", "relativeUrl": path, "headers": headers} for path in paths]
 
     results = citizen.send_request("POST", "/batch", json=body).json["result"]
 
     assert [result["status"] for result in results] == [200, 400]
     assert client.get("/control/traffic").json["callCount"] == 2
+
+
+def test_sub_request_does_not_inherit_the_token(citizen):
+    body = [{"method": "GET", "relativeUrl": "/v4/records/mine"}]
+
+    assert citizen.send_request("POST", "/batch", json=body).json["result"][0]["code"] == "no_token"
 
 
 def test_generated_account_has_the_requested_size(client):

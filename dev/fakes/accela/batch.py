@@ -17,12 +17,13 @@ def _send_sub_request(sub_request: Json) -> Json:
     response = current_app.test_client().open(
         sub_request["relativeUrl"],
         method=sub_request.get("method", "GET"),
-        headers={"Authorization": request.headers["Authorization"]}
-        | sub_request.get("headers", {}),
+        # A sub-request does not inherit the headers of the batch.
+        headers=sub_request.get("headers", {}),
         json=sub_request.get("body"),
         environ_overrides={SUB_REQUEST_KEY: True},
     )
-    return dict(response.get_json())
+    # Accela documents a sub-response without `page`.
+    return {key: value for key, value in response.get_json().items() if key != "page"}
 
 
 @blueprint.post("/batch")

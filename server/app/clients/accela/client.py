@@ -24,6 +24,7 @@ from app.clients.accela.entities import (
     Tenant,
 )
 from app.clients.accela.errors import AccelaError, UnknownOutcomeError
+from app.clients.accela.list_reader import ListReader
 from app.clients.accela.responses import get_written_item_id
 from app.clients.accela.transport import Transport, build_path
 from app.clients.accela.values import (
@@ -48,6 +49,7 @@ class AccelaClient:
     def __init__(self, app: AccelaApp, tenant: Tenant, access_token: str) -> None:
         self._tenant = tenant
         self._transport = Transport(app, tenant, access_token)
+        self._reader = ListReader(self._transport)
         self._map_inspection = partial(inspection_mapping.map_inspection, tenant=tenant)
         self._map_comment = partial(record_mapping.map_comment, tenant=tenant)
 
@@ -87,8 +89,10 @@ class AccelaClient:
             for record_id, groups in groups_by_record.items()
         }
 
-    def list_available_dates(self, record_id: str, type_id: str, start_date: date) -> list[date]:
-        """Return the open dates of the 31 days from start_date, after the agency's cutoffs."""
+    def list_available_dates(
+        self, record_id: str, type_id: str, start_date: date
+    ) -> list[date] | None:
+        """Return the open dates of the 31 days from start_date, or None for an unusable list."""
         path = build_path(
             "inspections",
             "availableDates",
@@ -98,7 +102,10 @@ class AccelaClient:
             validateCutOffTime="true",
             validateScheduleNumOfDays="true",
         )
-        return sorted(set(filter(None, map(parse_date, self._transport.fetch_list(path).items))))
+        listing = self._reader.fetch_list(path)
+        dates = [day for day in map(parse_date, listing.items) if day]
+        is_usable = listing.is_complete and len(dates) == len(listing.items)
+        return sorted(set(dates)) if is_usable else None
 
     def list_failed_items(self, inspection_id: str) -> Listing[str]:
         checklists_path = build_path("inspections", inspection_id, "checklists")
@@ -172,7 +179,7 @@ class AccelaClient:
             raise UnknownOutcomeError(f"Accela returned no usable inspection: {error}") from error
 
     def _list(self, path: str, map_item: Mapper[Item]) -> Listing[Item]:
-        return _map_listing(self._transport.fetch_list(path), map_item)
+        return _map_listing(self._reader.fetch_list(path), map_item)
 
     def _list_by_record(
         self, record_ids: Iterable[str], resource: str, map_item: Mapper[Item]
@@ -180,7 +187,7 @@ class AccelaClient:
         paths = {record_id: build_path("records", record_id, resource) for record_id in record_ids}
         return {
             record_id: result if isinstance(result, AccelaError) else _map_listing(result, map_item)
-            for record_id, result in self._transport.fetch_lists(paths).items()
+            for record_id, result in self._reader.fetch_lists(paths).items()
         }
 
 

@@ -52,6 +52,10 @@ class UnknownOutcomeError(AccelaError):
     """No usable response arrived. A write may have committed, or may still commit."""
 
 
+class ReadTimeoutError(UnknownOutcomeError):
+    """The request was sent, and no response arrived within the read timeout."""
+
+
 class AuthorizationRefusedError(AccelaError):
     """The authorization code was rejected."""
 

@@ -19,7 +19,9 @@ def classify_failure(
 ) -> errors.AccelaError:
     """Return the error for a response, or a batch sub-response, whose status is not 2xx."""
     code = get_text(envelope.get("code"))
-    message = f"Accela returned status={status} code={code} trace_id={envelope.get('traceId')}"
+    # A batch sub-response spells the key in lower case.
+    trace_id = envelope.get("traceId") or envelope.get("traceid")
+    message = f"Accela returned status={status} code={code} trace_id={trace_id}"
     reason = strip_markup(envelope.get("message"))
     if status == 401 and code in ("token_expired", "invalid_token"):
         return errors.TokenExpiredError(message)
@@ -44,6 +46,8 @@ def classify_transport_failure(error: requests.RequestException) -> errors.Accel
     cause = getattr(error.args[0], "reason", None) if error.args else None
     if isinstance(error, requests.ConnectTimeout) or isinstance(cause, NewConnectionError):
         return errors.NotSentError(message)
+    if isinstance(error, requests.ReadTimeout):
+        return errors.ReadTimeoutError(message)
     return errors.UnknownOutcomeError(message)
 
 
