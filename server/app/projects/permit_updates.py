@@ -4,6 +4,8 @@ from dataclasses import asdict
 from datetime import date, timedelta
 
 from app.clients.accela import Hold, InspectionType, Listing, Record, RelatedRecord
+from app.clock import get_now
+from app.inspections.date_rules import get_local_date
 from app.models.project import BOOKABLE_PERMIT_STATUSES, Permit
 from app.projects.inspection_types import list_inspection_types, set_inspection_types
 
@@ -30,9 +32,11 @@ def update_relations(permit: Permit, relations: Listing[RelatedRecord]) -> None:
 
 
 def update_holds(permit: Permit, holds: Listing[Hold]) -> None:
+    today = get_local_date(get_now(), permit.agency)
     reported_holds = [
         {"name": hold.name, "message": hold.message, "isBlocking": hold.is_blocking}
         for hold in holds.items
+        if hold.is_in_effect(today)
     ]
     if not holds.is_complete:
         reported_holds += [hold for hold in permit.holds if hold not in reported_holds]

@@ -114,6 +114,11 @@ class Hold:
     name: str
     message: str | None
     is_blocking: bool
+    effective_date: date | None = None
+    expiration_date: date | None = None
+
+    def is_in_effect(self, day: date) -> bool:
+        return (self.effective_date or day) <= day <= (self.expiration_date or day)
 
 
 @dataclass(frozen=True)

@@ -31,6 +31,7 @@ from app.clients.accela.values import (
 CITIZEN_AUTHOR_PREFIX = "PUBLICUSER"
 BLOCKING_SEVERITIES = ("hold", "lock")
 RESOLVED_CONDITION_STATUSES = ("not applied", "met", "condition met", "resolved", "removed")
+INACTIVE_CONDITION_CODES = ("i", "inactive", "n")
 
 
 def map_record(record: JsonObject, tenant: Tenant) -> Record:
@@ -82,6 +83,8 @@ def map_hold(condition: JsonObject) -> Hold | None:
     statuses = (normalize_words(get_code(condition.get(key))) for key in ("statusType", "status"))
     if any(status in RESOLVED_CONDITION_STATUSES for status in statuses):
         return None
+    if normalize_words(get_code(condition.get("activeStatus"))) in INACTIVE_CONDITION_CODES:
+        return None
     severity = normalize_words(get_code(condition.get("severity")))
     is_blocking = severity in BLOCKING_SEVERITIES
     if not is_blocking and not get_flag(condition.get("displayNoticeInCitizens"), default=True):
@@ -90,6 +93,8 @@ def map_hold(condition: JsonObject) -> Hold | None:
         name=get_text(condition.get("name")) or get_text(condition.get("severity")) or "Notice",
         message=strip_markup(condition.get("publicDisplayMessage")),
         is_blocking=is_blocking,
+        effective_date=parse_date(condition.get("effectiveDate")),
+        expiration_date=parse_date(condition.get("expirationDate")),
     )
 
 

@@ -2,7 +2,7 @@
 
 import html
 import re
-from datetime import date, datetime, time
+from datetime import UTC, date, datetime, time
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -95,10 +95,13 @@ def parse_clock_time(value: Any, meridiem: Any = None) -> time | None:
 def combine_local_time(
     day: date | None, clock_time: time | None, timezone: ZoneInfo
 ) -> datetime | None:
-    """Return the instant, or None for midnight, which Accela sends for "no time"."""
+    """Return the instant in UTC, or None for midnight, which Accela sends for "no time".
+
+    A local datetime in a skipped or repeated DST hour never equals its stored UTC value (PEP 495).
+    """
     if day is None or clock_time is None or clock_time == time.min:
         return None
-    return datetime.combine(day, clock_time, timezone)
+    return datetime.combine(day, clock_time, timezone).astimezone(UTC)
 
 
 def parse_timestamp(value: Any, timezone: ZoneInfo) -> datetime | None:

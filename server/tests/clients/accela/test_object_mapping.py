@@ -26,6 +26,19 @@ def test_start_is_read_from_either_clock(tenant, clock_time, meridiem, expected_
     assert start_at == datetime(2027, 1, 14, expected_utc_hour, tzinfo=UTC)
 
 
+@pytest.mark.parametrize(
+    ("day", "clock_time", "expected_start_at"),
+    [
+        pytest.param("2027-03-14", "02:30", datetime(2027, 3, 14, 10, 30, tzinfo=UTC), id="gap"),
+        pytest.param("2027-11-07", "01:30", datetime(2027, 11, 7, 8, 30, tzinfo=UTC), id="fold"),
+    ],
+)
+def test_start_in_a_dst_transition_equals_its_utc_value(tenant, day, clock_time, expected_start_at):
+    raw = {**INSPECTION, "scheduleDate": day, "scheduleStartTime": clock_time}
+
+    assert map_inspection(raw, tenant).scheduled_start_at == expected_start_at
+
+
 def test_midnight_means_a_date_without_a_time(tenant):
     raw = {**INSPECTION, "scheduleStartTime": "12:00", "scheduleStartAMPM": "AM"}
 
@@ -95,6 +108,10 @@ def test_applied_hold_blocks():
 
 def test_resolved_hold_is_skipped():
     assert map_hold({"severity": {"value": "Hold"}, "statusType": "Not Applied"}) is None
+
+
+def test_inactive_hold_is_skipped():
+    assert map_hold({"severity": {"value": "Hold"}, "activeStatus": {"value": "I"}}) is None
 
 
 def test_portal_users_comment_is_marked(tenant):
