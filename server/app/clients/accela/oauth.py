@@ -10,6 +10,7 @@ from app.clients.accela.entities import AccelaApp, Tenant, Tokens
 from app.clients.accela.errors import (
     AccelaError,
     AuthorizationRefusedError,
+    NotSentError,
     RefreshRefusedError,
     UnknownOutcomeError,
 )
@@ -18,6 +19,8 @@ from app.clients.accela.values import JsonObject, require_text
 
 SCOPE = "records inspections addresses users civicid documents batch_request"
 DEFAULT_TOKEN_LIFETIME_SECONDS = 900
+# These blame the app's credentials, so they must not expire every user's link.
+CLIENT_ERROR_CODES = ("invalid_client", "unauthorized_client", "unauthorized_app")
 
 
 class AccelaOAuth:
@@ -78,6 +81,8 @@ class AccelaOAuth:
     ) -> Tokens:
         def check_status(response: requests.Response) -> requests.Response:
             if response.status_code in (400, 401):
+                if any(code in response.text for code in CLIENT_ERROR_CODES):
+                    raise NotSentError("Accela's token endpoint rejected client_id or its secret")
                 raise refusal_type(f"Accela's token endpoint returned {response.status_code}")
             if not response.ok:
                 raise classify_failure(response.status_code, {}, response.headers)

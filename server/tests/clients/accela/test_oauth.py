@@ -71,3 +71,10 @@ def test_only_400_and_401_refuse_a_refresh(oauth, http_mock, status, expected_ty
 
     with pytest.raises(expected_type):
         oauth.refresh_tokens("old")
+
+
+def test_rejected_client_secret_does_not_refuse_the_refresh_token(oauth, http_mock):
+    http_mock.post(TOKEN_URL, status=401, json={"error": "invalid_client"})
+
+    with pytest.raises(accela.NotSentError):
+        oauth.refresh_tokens("old")
