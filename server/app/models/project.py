@@ -68,6 +68,10 @@ class Permit(UuidPrimaryKey, Base):
     last_polled_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
     # None while no active link can read the record.
     next_poll_at: Mapped[datetime | None] = mapped_column(index=True, info=SERVER_ONLY)
+    # The number of consecutive polls that failed in whole or in part.
+    poll_failure_count: Mapped[int] = mapped_column(default=0, server_default="0", info=SERVER_ONLY)
+    # When the clean-up first found that no user has access.
+    inaccessible_since: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
     # When each slow-changing part of the record was last read. None makes it due.
     holds_read_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
     types_read_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)

@@ -19,11 +19,13 @@ from app.models.project import Permit, PermitAccess
 from app.polling.backoff import (
     DENIAL_ERRORS,
     OUTAGE_ERRORS,
+    OUTAGE_FAILURE_COUNT,
     is_agency_paused,
     raise_on_rate_limit,
     record_agency_failure,
     record_agency_success,
 )
+from app.polling.retries import postpone_failed_polls
 from app.polling.schedule import POLL_BATCH_SIZE, request_polls, update_permits
 from app.polling.snapshot_updates import save_snapshots
 from app.polling.snapshots import Snapshot, fetch_snapshots, load_targets
@@ -109,7 +111,11 @@ def poll_with_link(agency_id: str, link_id: UUID, other_readers: Readers) -> Rea
             return {key: retries[key] for key in permit_ids if key in retries}
         try:
             snapshots = call_with_link(link, partial(fetch_snapshots, load_targets(permit_ids)))
-        except (LinkExpiredError, TokenExpiredError, *DENIAL_ERRORS):
+        except LinkExpiredError:
+            return {key: retries[key] for key in permit_ids if key in retries}
+        except TokenExpiredError:
+            # The agency rejects even a new token, and each attempt costs a refresh.
+            postpone_failed_polls(set(permit_ids) - retries.keys())
             return {key: retries[key] for key in permit_ids if key in retries}
 
         denied_ids = retries.keys() & {
@@ -118,15 +124,20 @@ def poll_with_link(agency_id: str, link_id: UUID, other_readers: Readers) -> Rea
             if isinstance(item.inspections, DENIAL_ERRORS)
         }
         save_snapshots([item for item in snapshots if item.target.permit_id not in denied_ids])
-    raise_on_outage(snapshots)
-    record_agency_success(agency_id)
+    update_agency_health(agency_id, snapshots)
     return {key: retries[key] for key in denied_ids}
 
 
-def raise_on_outage(snapshots: Sequence[Snapshot]) -> None:
-    """A batch succeeds as a whole even when the agency behind Accela's gateway fails each call."""
+def update_agency_health(agency_id: str, snapshots: Sequence[Snapshot]) -> None:
+    """Record agency_id's success, or raise the AccelaError that shows a rate limit or an outage.
+
+    A batch succeeds as a whole even when the agency behind Accela's gateway fails each call.
+    """
     raise_on_rate_limit(result for snapshot in snapshots for result in snapshot.results)
     results = [snapshot.inspections for snapshot in snapshots]
     errors = [result for result in results if isinstance(result, OUTAGE_ERRORS)]
-    if errors and len(errors) == len(results):
+    if not errors or len(errors) < len(results):
+        record_agency_success(agency_id)
+    # Records that always fail prove nothing about their agency.
+    elif any(snapshot.target.failure_count < OUTAGE_FAILURE_COUNT for snapshot in snapshots):
         raise errors[0]

@@ -2,7 +2,6 @@
 
 import logging
 from collections.abc import Sequence
-from datetime import timedelta
 
 from app.clients.accela import Listing
 from app.clock import get_now
@@ -13,7 +12,8 @@ from app.messages.threads import ensure_threads
 from app.models.project import Permit
 from app.polling.activity import Activity, get_poll_interval_seconds, load_activities
 from app.polling.backoff import is_transient_failure
-from app.polling.schedule import get_retry_time, select_locked_permits, update_permits
+from app.polling.retries import get_poll_delay, postpone_failed_polls
+from app.polling.schedule import select_locked_permits
 from app.polling.snapshots import Snapshot
 from app.projects.permit_updates import estimate_expiry_date, update_holds, update_inspection_types
 from app.sql import match_any
@@ -35,8 +35,7 @@ def save_snapshots(snapshots: Sequence[Snapshot]) -> None:
             return
         permit_ids = [snapshot.target.permit_id for snapshot in snapshots]
         logger.exception("Saving the poll of permit_ids=%s failed", permit_ids)
-        update_permits(permit_ids, next_poll_at=get_retry_time())
-        commit()
+        postpone_failed_polls(permit_ids)
 
 
 def apply_snapshots(snapshots: Sequence[Snapshot]) -> None:
@@ -90,9 +89,9 @@ def update_read_times(permit: Permit, snapshot: Snapshot, activity: Activity) ->
 
 
 def schedule_next_poll(permit: Permit, snapshot: Snapshot, interval_seconds: float) -> None:
-    due_times = [get_now() + timedelta(seconds=interval_seconds)]
-    if any(map(is_transient_failure, snapshot.results)):
-        due_times.append(get_retry_time())
+    has_failed = any(map(is_transient_failure, snapshot.results))
+    permit.poll_failure_count = permit.poll_failure_count + 1 if has_failed else 0
+    due_times = [get_now() + get_poll_delay(permit.poll_failure_count, interval_seconds)]
     # A poll that was requested during this one may be about a change that this one missed.
     if permit.next_poll_at and permit.next_poll_at != snapshot.target.next_poll_at:
         due_times.append(permit.next_poll_at)

@@ -31,6 +31,7 @@ class PollTarget:
     permit_id: UUID
     external_id: str
     next_poll_at: datetime | None
+    failure_count: int
     needs_holds: bool
     needs_types: bool
     needs_comments: bool
@@ -60,6 +61,7 @@ def load_targets(permit_ids: Sequence[UUID]) -> list[PollTarget]:
             permit_id=permit.id,
             external_id=permit.external_id,
             next_poll_at=permit.next_poll_at,
+            failure_count=permit.poll_failure_count,
             needs_holds=is_part_due(permit, permit.holds_read_at, get_holds_interval(permit)),
             needs_types=is_part_due(permit, permit.types_read_at, settings.poll_details_seconds),
             needs_comments=permit.id in commented_ids,
