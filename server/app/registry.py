@@ -43,6 +43,7 @@ TASK_MODULES: list[str] = [
     "app.inspections.tasks",
     "app.notifications.tasks",
     "app.polling.tasks",
+    "app.projects.tasks",
 ]
 
 
@@ -62,4 +63,5 @@ def get_beat_intervals(settings: Settings) -> dict[str, float]:
         "app.notifications.tasks.enqueue_due_mails": MINUTE_SECONDS,
         "app.notifications.tasks.prune_notifications": HOUR_SECONDS,
         "app.polling.tasks.enqueue_due_polls": 1,
+        "app.projects.tasks.prune_inaccessible_permits": HOUR_SECONDS,
     }

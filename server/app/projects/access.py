@@ -48,16 +48,21 @@ def get_active_link(user: User, permit: Permit) -> AgencyLink:
     return access.link
 
 
-def lock_link_projects(link: AgencyLink) -> bool:
-    """Serialize changes to the projects and access of link's agency until the transaction ends.
+def lock_agency_projects(agency_id: str) -> None:
+    """Serialize changes to the projects and access of agency_id until the transaction ends."""
+    lock_id = func.hashtextextended(f"projects:{agency_id}", 0)
+    db.session.execute(select(func.pg_advisory_xact_lock(lock_id)))
 
-    Returns whether link is still active. The lock on its row makes an unlink wait.
+
+def lock_link_projects(link: AgencyLink) -> bool:
+    """Lock link's row, which makes an unlink wait, and then its agency's projects.
+
+    Returns whether link is still active.
     """
     status = db.session.scalar(
         select(AgencyLink.status).filter_by(id=link.id).with_for_update(key_share=True)
     )
-    lock_id = func.hashtextextended(f"projects:{link.agency_id}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    lock_agency_projects(link.agency_id)
     return status == "active"
 
 

@@ -171,4 +171,5 @@ def grant_access(link: AgencyLink, permits: Sequence[Permit]) -> set[UUID]:
         if permit.id not in followed_ids:
             # What changed while nobody had the permit is history, and must notify nobody.
             permit.last_polled_at = None
+            permit.inaccessible_since = None
     return {permit.id for permit in new_permits}
