@@ -1,5 +1,6 @@
 """Renders and sends mail."""
 
+import logging
 import smtplib
 import ssl
 from email.header import Header
@@ -8,20 +9,49 @@ from typing import Any
 from flask import current_app, render_template
 from flask_mail import Connection, Message
 
+logger = logging.getLogger(__name__)
+
 SMTP_TIMEOUT_SECONDS = 10
+SMTP_OK = 250
+SMTP_START_MAIL_INPUT = 354
+MIN_PERMANENT_FAILURE_CODE = 500
 
 
 class MailDeliveryError(Exception):
     """The SMTP server did not accept the mail. The message holds no address or content."""
 
 
+class RecipientRejectedError(MailDeliveryError):
+    """The SMTP server rejected the recipient permanently, so a retry must not follow."""
+
+
+class AtMostOnceSmtp(smtplib.SMTP):
+    last_reply_code: int | None = None
+
+    def getreply(self) -> tuple[int, bytes]:
+        """Count a missing reply to a fully transmitted mail as acceptance.
+
+        A slow server has usually queued the mail, and each retry would repeat it (RFC 1047).
+        """
+        try:
+            reply = super().getreply()
+        except smtplib.SMTPServerDisconnected:
+            if self.last_reply_code != SMTP_START_MAIL_INPUT:
+                raise
+            logger.warning("SMTP server did not reply to the mail's content; it is not sent again")
+            reply = SMTP_OK, b""
+        self.last_reply_code = reply[0]
+        return reply
+
+
 class VerifiedConnection(Connection):
     """Adds the timeout and the certificate verification that Flask-Mail omits."""
 
     def configure_host(self) -> smtplib.SMTP:
-        host = smtplib.SMTP(self.mail.server, self.mail.port, timeout=SMTP_TIMEOUT_SECONDS)
+        host = AtMostOnceSmtp(self.mail.server, self.mail.port, timeout=SMTP_TIMEOUT_SECONDS)
         if self.mail.use_tls:
             host.starttls(context=ssl.create_default_context())
+        host.ehlo_or_helo_if_needed()
         if self.mail.username and self.mail.password:
             host.login(self.mail.username, self.mail.password)
         return host
@@ -48,9 +78,21 @@ def send_mail(recipient: str, subject: str, template_name: str, **context: Any) 
     is_accepted = False
     try:
         with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            # Flask-Mail writes UTF-8 bodies as 8-bit data, which must be declared (RFC 6152).
+            if connection.host and connection.host.has_extn("8bitmime"):
+                message.mail_options = ["BODY=8BITMIME"]
             connection.send(message)
             is_accepted = True
     except OSError as error:
         # A failure of the closing QUIT command must not cause a second delivery.
         if not is_accepted:
-            raise MailDeliveryError(f"SMTP delivery failed with {type(error).__name__}") from None
+            raise classify_failure(error) from None
+
+
+def classify_failure(error: OSError) -> MailDeliveryError:
+    message = f"SMTP delivery failed with {type(error).__name__}"
+    if isinstance(error, smtplib.SMTPRecipientsRefused) and all(
+        code >= MIN_PERMANENT_FAILURE_CODE for code, _ in error.recipients.values()
+    ):
+        return RecipientRejectedError(message)
+    return MailDeliveryError(message)

@@ -7,11 +7,15 @@ from email import message_from_bytes, policy
 
 import pytest
 from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import SMTP
 from cryptography import x509
 from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 
-from app.mail import MailDeliveryError, send_mail
+from app.mail import MailDeliveryError, RecipientRejectedError, send_mail
+
+UNACKNOWLEDGED_RECIPIENT = "unacknowledged@example.com"
+DEFERRED_RECIPIENT = "deferred@example.com"
 
 
 class Inbox:
@@ -19,8 +23,12 @@ class Inbox:
         self.mails = []
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+        if not envelope.content.isascii() and "BODY=8BITMIME" not in envelope.mail_options:
+            return "554 Undeclared 8-bit data"
         self.mails.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+        if envelope.rcpt_tos == [UNACKNOWLEDGED_RECIPIENT]:
+            server.transport.abort()
+        return "451 Try again later" if envelope.rcpt_tos == [DEFERRED_RECIPIENT] else "250 OK"
 
 
 @pytest.fixture
@@ -70,8 +78,8 @@ def inbox(listener, certificate_path, monkeypatch):
     controller.stop()
 
 
-def send_code():
-    send_mail("sam@example.com", "Your code", "sign_in_code", code="042137", expiry_minutes=10)
+def send_code(recipient="sam@example.com"):
+    send_mail(recipient, "Your code", "sign_in_code", code="042137", expiry_minutes=10)
 
 
 def send_notification(title, text):
@@ -133,3 +141,40 @@ def test_long_line_fits_the_smtp_line_limit(inbox):
     send_notification("Sam", "🔨" * 500)
 
     assert get_content(inbox[0], "plain").count("🔨") == 500
+
+
+def test_lost_reply_to_a_transmitted_mail_is_not_a_failure_that_would_be_retried(inbox):
+    send_code(UNACKNOWLEDGED_RECIPIENT)
+
+    assert len(inbox) == 1
+
+
+def test_deferred_mail_is_a_failure(inbox):
+    with pytest.raises(MailDeliveryError, match="SMTPDataError"):
+        send_code(DEFERRED_RECIPIENT)
+
+
+def test_connection_lost_before_the_content_is_a_failure(inbox, monkeypatch):
+    async def abort_connection(server, argument):
+        server.transport.abort()
+
+    monkeypatch.setattr(SMTP, "smtp_DATA", abort_connection)
+
+    with pytest.raises(MailDeliveryError, match="SMTPServerDisconnected"):
+        send_code()
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_type"),
+    [("550 No such user", RecipientRejectedError), ("450 Greylisted", MailDeliveryError)],
+)
+def test_only_a_5xx_reply_rejects_the_recipient(inbox, monkeypatch, reply, expected_type):
+    async def reject_recipient(server, argument):
+        await server.push(reply)
+
+    monkeypatch.setattr(SMTP, "smtp_RCPT", reject_recipient)
+
+    with pytest.raises(MailDeliveryError) as raised:
+        send_code()
+
+    assert raised.type is expected_type

@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from app.clock import get_now
 from app.extensions import db
-from app.mail import MailDeliveryError, send_mail
+from app.mail import MailDeliveryError, RecipientRejectedError, send_mail
 from app.models.message import Message
 from app.models.notification import Notification, NotificationKind
 from app.models.user import User
@@ -40,6 +40,8 @@ def send_due_mails(user_id: UUID) -> None:
         try:
             if is_needed:
                 send_batch(user, batch)
+        except RecipientRejectedError as error:
+            logger.warning("Mail for notification %s is dropped: %s", notification.id, error)
         except MailDeliveryError as error:
             logger.warning("Mail for notification %s is postponed: %s", notification.id, error)
             next_due_at = get_now() + RETRY_DELAY

@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from app.extensions import db
-from app.mail import MailDeliveryError
+from app.mail import MailDeliveryError, RecipientRejectedError
 from app.models.agency import AgencyLink
 from app.notifications.service import notify_inspection_event, notify_link_expired
 from app.notifications.tasks import enqueue_due_mails
@@ -75,6 +75,15 @@ def test_delivery_failure_is_retried(failed_inspection, task_queue, run_beat, se
     run_beat(minutes=5)
 
     assert len(sent_mails) == 1
+
+
+def test_rejected_recipient_is_not_retried(failed_inspection, task_queue, run_beat, sent_mails):
+    with patch("app.notifications.mailing.send_mail", Mock(side_effect=RecipientRejectedError)):
+        task_queue.run_all()
+
+    run_beat(minutes=5)
+
+    assert sent_mails == []
 
 
 def test_mail_older_than_a_day_is_dropped(failed_inspection, run_beat, sent_mails):
