@@ -48,7 +48,7 @@ def fetch_failed_items(permit_id: str) -> None:
         statement = select_due_inspections().filter_by(permit_id=UUID(permit_id))
         try:
             for inspection in db.session.scalars(statement).all():
-                save_failed_items(inspection, read_failed_items(inspection))
+                update_failed_items(inspection)
                 commit()
         except (accela.AccelaError, LinkExpiredError) as error:
             logger.warning("Failed items of permit %s are unreadable: %s", permit_id, error)
@@ -68,6 +68,15 @@ def resume_failed_item_fetches() -> None:
     )
     for permit_id in dict.fromkeys(db.session.scalars(statement)):
         fetch_failed_items.delay(str(permit_id))
+
+
+def update_failed_items(inspection: Inspection) -> None:
+    """An HTTP 500 for one checklist must not hold back the permit's other inspections."""
+    try:
+        save_failed_items(inspection, read_failed_items(inspection))
+    except accela.PossibleRefusalError as error:
+        logger.warning("Failed items of inspection %s are unreadable: %s", inspection.id, error)
+        postpone_fetch(inspection, error)
 
 
 def save_failed_items(inspection: Inspection, failed_items: list[str]) -> None:

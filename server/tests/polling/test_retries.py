@@ -4,6 +4,8 @@ import pytest
 
 from tests.sync_helpers import list_values, run_due_reads, run_link_refresh
 
+TYPE_NAMES = ("Framing", "Roof")
+
 
 @pytest.fixture
 def record(accela_fake, user):
@@ -55,3 +57,16 @@ def test_forbidden_endpoint_does_not_stop_the_import(accela_fake, client, user, 
     assert list_values(client, "inspections", "result") == ["pass"]
     assert list_values(client, "permits", "isImporting") == [False]
     assert link.sync_error_code is None
+
+
+def test_failing_checklist_does_not_block_the_permits_other_checklists(
+    accela_fake, client, user, link, task_queue
+):
+    failure = {"state": "fail", "failed_items": ["Missing hanger"]}
+    accela_fake.create_record(user, inspections=[failure | {"type": name} for name in TYPE_NAMES])
+    accela_fake.add_fault("refusal", operation="list_checklists")
+
+    run_link_refresh(link)
+    task_queue.run_all()
+
+    assert list(map(len, list_values(client, "inspections", "failedItems"))) == [0, 1]
