@@ -1,6 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { ignoreError } from "../../context/store/promises";
+import { waitUntil } from "../../dev/scripts/waitUntil";
+
 export const WORKER_COUNT = 2;
+const CALL_TIMEOUT_MS = 5000;
 
 /** @param {import("./apiProxy").ProxyFault} fault */
 const createProxyFault = (weight, fault) => ({
@@ -37,6 +41,21 @@ async function disconnectPhone({ phone, random }) {
 // The lower bound is past the server's timeout, and the upper one within Accela's 225 seconds.
 const LATE_DELAY_RANGE = [80, 180];
 
+/** Kills `processName` while the agency holds back a call of `operation`, if one comes in time. */
+async function restartDuringCall({ scenario, random }, processName, operation) {
+  const { control, processes } = scenario.stack;
+  const kind = random.pickItem(["late_commit", "late_response"]);
+  await control.addFault({
+    kind,
+    operation,
+    delaySeconds: random.drawInteger(...LATE_DELAY_RANGE),
+  });
+  const isMatched = async () =>
+    (await control.getTraffic()).faults.every((fault) => fault.operation !== operation);
+  await waitUntil(isMatched, { timeoutMs: CALL_TIMEOUT_MS }).catch(ignoreError);
+  await processes.restart(processName);
+}
+
 export const FAULTS = {
   lostResponse: createProxyFault(5, { isForwarded: true }),
   lostSyncResponse: createProxyFault(1, { isForwarded: true, pathPattern: /^\/sync/ }),
@@ -65,13 +84,17 @@ export const FAULTS = {
   killedWorker: createOutage(
     1,
     () => "worker",
-    ({ scenario, random }) =>
-      scenario.stack.processes.restart(`worker-${random.drawInteger(1, WORKER_COUNT)}`),
+    (step) =>
+      restartDuringCall(
+        step,
+        `worker-${step.random.drawInteger(1, WORKER_COUNT)}`,
+        "create_comments",
+      ),
   ),
   killedWebProcess: createOutage(
     1,
     () => "api",
-    ({ scenario }) => scenario.stack.processes.restart("api"),
+    (step) => restartDuringCall(step, "api", "schedule"),
   ),
   redisDown: createOutage(
     1,

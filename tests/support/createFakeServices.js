@@ -54,7 +54,7 @@ export function createFakeServices({ now = DEFAULT_NOW, isOnline = true, ...over
     linking,
     ...createExternalApps(linking),
     deepLinks: createFakeDeepLinks(),
-    photos: createFakePhotos(),
+    photos: Object.assign(createFakePhotos(), { clearCache: jest.fn(async () => {}) }),
     calendar: { addEvent: jest.fn(async () => "saved") },
     sharing: { shareText: jest.fn(async () => {}) },
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },

@@ -41,7 +41,7 @@ export function createFakePhotos() {
     async remove({ id }) {
       photos.storedIds.delete(id);
     },
-    clearCache: jest.fn(async () => {}),
+    async clearCache() {},
   };
   return photos;
 }
