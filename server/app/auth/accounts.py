@@ -22,12 +22,14 @@ def list_links(user: User) -> list[AgencyLink]:
 def update_profile(user: User, changes: dict[str, Any]) -> None:
     """Apply changes, in which an omitted key leaves its value as it is."""
     db.session.refresh(user, with_for_update={"key_share": True})
+    previous_contact_details = (user.display_name, user.phone)
     user.display_name = changes.get("display_name", user.display_name)
     user.phone = changes.get("phone", user.phone)
     user.notification_settings = user.notification_settings | changes.get(
         "notification_settings", {}
     )
-    update_user_contacts(user)
+    if (user.display_name, user.phone) != previous_contact_details:
+        update_user_contacts(user)
     commit()
 
 

@@ -6,9 +6,22 @@ from typing import Any
 from uuid import UUID
 
 from marshmallow import Schema
-from sqlalchemy import Label, Select, SQLColumnExpression, Subquery, Uuid, cast, false, null
+from sqlalchemy import (
+    ColumnElement,
+    Label,
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    Uuid,
+    cast,
+    false,
+    null,
+    select,
+)
 
 from app.models.agency import AgencyLink
+from app.models.project import PermitAccess
 
 # An expired link keeps its cache and receives no new data.
 IS_LINK_FROZEN = AgencyLink.status != "active"
@@ -23,6 +36,30 @@ class Collection:
     viewers: Subquery
     # Takes the viewer's id and selects the schema's fields from model; see label_fields.
     select_rows: Callable[[UUID], Select[Any]]
+
+
+def select_from_access(
+    column: SQLColumnExpression[Any],
+    user_id: UUID | SQLColumnExpression[Any],
+    permit_id: SQLColumnExpression[UUID],
+) -> ScalarSelect[Any]:
+    """Return column of user_id's access to permit_id or of its link; NULL if there is no access.
+
+    Use it instead of a join wherever it runs once per entity. PostgreSQL assumes that each user has
+    the average number of permits, so it plans that join as a scan of all of them, which is
+    quadratic for a large account. A scalar subquery is always one primary key lookup.
+    """
+    return (
+        select(column)
+        .join_from(PermitAccess, AgencyLink)
+        .where(PermitAccess.user_id == user_id, PermitAccess.permit_id == permit_id)
+        .correlate_except(PermitAccess, AgencyLink)
+        .scalar_subquery()
+    )
+
+
+def match_accessible(user_id: UUID, permit_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return select_from_access(PermitAccess.link_id, user_id, permit_id).is_not(None)
 
 
 def label_viewer_columns(

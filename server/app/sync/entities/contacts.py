@@ -9,7 +9,13 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from app.api import CamelCaseSchema
 from app.models.project import Contact, ContactRole, PermitAccess, PermitContact
-from app.sync.collection import IS_LINK_FROZEN, Collection, label_fields, label_viewer_columns
+from app.sync.collection import (
+    IS_LINK_FROZEN,
+    Collection,
+    label_fields,
+    label_viewer_columns,
+    match_accessible,
+)
 from app.sync.fields import NULLABLE, REQUIRED, create_enum_field
 
 
@@ -25,10 +31,10 @@ class ContactSchema(CamelCaseSchema):
 
 
 def select_contacts(user_id: UUID) -> Select[Any]:
-    permit_ids = (
-        select(func.array_agg(aggregate_order_by(PermitContact.permit_id, PermitContact.permit_id)))
-        .join(PermitAccess, PermitAccess.permit_id == PermitContact.permit_id)
-        .where(PermitContact.contact_id == Contact.id, PermitAccess.user_id == user_id)
+    permit_ids = select(
+        func.array_agg(aggregate_order_by(PermitContact.permit_id, PermitContact.permit_id))
+    ).where(
+        PermitContact.contact_id == Contact.id, match_accessible(user_id, PermitContact.permit_id)
     )
     return select(*label_fields(ContactSchema, Contact, permit_ids=permit_ids.scalar_subquery()))
 

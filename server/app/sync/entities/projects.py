@@ -14,7 +14,13 @@ from app.models.project import (
     Project,
     ProjectNickname,
 )
-from app.sync.collection import IS_LINK_FROZEN, Collection, label_fields, label_viewer_columns
+from app.sync.collection import (
+    IS_LINK_FROZEN,
+    Collection,
+    label_fields,
+    label_viewer_columns,
+    match_accessible,
+)
 from app.sync.fields import NULLABLE, REQUIRED, create_enum_field
 
 ProjectStatus = Literal["open", "on_hold", "finaled", "closed"]
@@ -39,19 +45,14 @@ def select_projects(user_id: UUID) -> Select[Any]:
     is_unfinished = Permit.status.in_(UNFINISHED_PERMIT_STATUSES)
     has_blocking_hold = Permit.holds.contains([{"isBlocking": True}])
     is_held = (Permit.status == "on_hold") | (is_unfinished & has_blocking_hold)
-    status = (
-        select(
-            case(
-                (func.bool_or(is_held), "on_hold"),
-                (func.bool_or(is_unfinished), "open"),
-                (func.bool_or(Permit.status == "finaled"), "finaled"),
-                else_="closed",
-            )
+    status = select(
+        case(
+            (func.bool_or(is_held), "on_hold"),
+            (func.bool_or(is_unfinished), "open"),
+            (func.bool_or(Permit.status == "finaled"), "finaled"),
+            else_="closed",
         )
-        .select_from(PermitAccess)
-        .join(PermitAccess.permit)
-        .where(Permit.project_id == Project.id, PermitAccess.user_id == user_id)
-    )
+    ).where(Permit.project_id == Project.id, match_accessible(user_id, Permit.id))
     nickname = select(ProjectNickname.nickname).where(
         ProjectNickname.project_id == Project.id, ProjectNickname.user_id == user_id
     )

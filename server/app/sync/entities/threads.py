@@ -4,13 +4,19 @@ from typing import Any
 from uuid import UUID
 
 from marshmallow import fields
-from sqlalchemy import Select, SQLColumnExpression, select, union_all
+from sqlalchemy import Select, case, select, true
 from sqlalchemy.dialects.postgresql import array
 
 from app.api import CamelCaseSchema
 from app.models.message import Thread
-from app.models.project import Contact, PermitAccess, PermitContact
-from app.sync.collection import IS_LINK_FROZEN, Collection, label_fields, label_viewer_columns
+from app.models.project import Contact, PermitContact
+from app.sync.collection import (
+    IS_LINK_FROZEN,
+    Collection,
+    label_fields,
+    label_viewer_columns,
+    select_from_access,
+)
 from app.sync.fields import NULLABLE, REQUIRED
 
 
@@ -22,25 +28,34 @@ class ThreadSchema(CamelCaseSchema):
     last_message_at = fields.DateTime(**NULLABLE)
 
 
-def select_participant_viewers(
-    own_contact_id: SQLColumnExpression[UUID], other_contact_id: SQLColumnExpression[UUID]
-) -> Select[Any]:
+def select_thread_viewers() -> Select[Any]:
+    """Select the viewer columns, and the viewer's own contact_id."""
+    is_first = Contact.id == Thread.first_contact_id
+    other_contact_id = case((is_first, Thread.second_contact_id), else_=Thread.first_contact_id)
+    is_frozen = select_from_access(IS_LINK_FROZEN, Contact.user_id, PermitContact.permit_id)
+    shared_permit = (
+        select(is_frozen.label("is_frozen"))
+        .select_from(PermitContact)
+        .where(
+            PermitContact.contact_id == other_contact_id,
+            Thread.permit_id.is_(None) | (Thread.permit_id == PermitContact.permit_id),
+            is_frozen.is_not(None),
+        )
+        .correlate_except(PermitContact)
+        .limit(1)
+        .lateral()
+    )
     return (
         select(
             *label_viewer_columns(
-                PermitAccess.user_id, Thread.id, Thread.project_id, IS_LINK_FROZEN
+                Contact.user_id, Thread.id, Thread.project_id, shared_permit.c.is_frozen
             ),
-            own_contact_id.label("contact_id"),
+            Contact.id.label("contact_id"),
         )
         .select_from(Thread)
-        .join(Contact, Contact.id == own_contact_id)
-        .join(PermitContact, PermitContact.contact_id == other_contact_id)
-        .join(PermitAccess, PermitAccess.permit_id == PermitContact.permit_id)
-        .join(PermitAccess.link)
-        .where(
-            PermitAccess.user_id == Contact.user_id,
-            Thread.permit_id.is_(None) | (Thread.permit_id == PermitAccess.permit_id),
-        )
+        .join(Contact, is_first | (Contact.id == Thread.second_contact_id))
+        .join(shared_permit, true())
+        .where(Contact.user_id.is_not(None))
     )
 
 
@@ -53,9 +68,6 @@ THREADS = Collection(
     name="threads",
     model=Thread,
     schema=ThreadSchema,
-    viewers=union_all(
-        select_participant_viewers(Thread.first_contact_id, Thread.second_contact_id),
-        select_participant_viewers(Thread.second_contact_id, Thread.first_contact_id),
-    ).subquery(),
+    viewers=select_thread_viewers().subquery(),
     select_rows=select_threads,
 )
