@@ -92,6 +92,9 @@ function describeTypeError(id, type, context) {
  * date field words its own error. An empty contact field is flagged only once a date is chosen.
  */
 export function checkRequestForm(id, { types, ...values }, context) {
+  // Until the import ends, the permit's types and open requests are unknown rather than absent.
+  if (context.permit.isImporting) return { errors: {}, blocker: "This permit is still loading" };
+
   const typeErrors = types.map((type) => describeTypeError(id, type, context)).filter(Boolean);
   const errorCodes = validateRequest({ ...values, id, type: types[0] }, context);
   const getTextError = (field) =>

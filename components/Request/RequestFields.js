@@ -42,6 +42,7 @@ export default function RequestFields({ form, permits, isSubmitting }) {
       <TypeField
         types={form.typeOptions}
         selectedTypes={values.types}
+        isLoading={permit.isImporting}
         error={errors.type}
         onToggle={form.toggleType}
       />

@@ -7,8 +7,13 @@ import FieldLink from "./FieldLink";
 
 const COLLAPSED_TYPE_COUNT = 8;
 
+function getHint(types, isLoading) {
+  if (isLoading) return "Still loading this permit’s inspections from the agency…";
+  return types.length === 0 ? "The agency offers no inspections online for this permit." : null;
+}
+
 /** Multiple choice among types. A long list shows its first types and the selected ones. */
-export default function TypeField({ types, selectedTypes, error, onToggle }) {
+export default function TypeField({ types, selectedTypes, isLoading, error, onToggle }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const allTypes = [...new Set([...types, ...selectedTypes])];
   const visibleTypes = allTypes.filter(
@@ -26,7 +31,7 @@ export default function TypeField({ types, selectedTypes, error, onToggle }) {
       label="Inspection type"
       accessory={expandLink}
       error={error}
-      hint={types.length === 0 ? "The agency offers no inspections online for this permit." : null}
+      hint={getHint(types, isLoading)}
     >
       <ChipRow>
         {visibleTypes.map((type) => (

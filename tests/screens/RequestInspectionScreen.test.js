@@ -185,6 +185,15 @@ describe("permits", () => {
     expect(getSubmitButton()).toBeDisabled();
   });
 
+  test("a permit that is still being imported says so and refuses no type", async () => {
+    const permit = buildPermit({ isImporting: true, allowedInspectionTypes: [] });
+    await openValidForm({ permits: [permit] });
+
+    expect(screen.getByText(/^Still loading this permit’s inspections/)).toBeVisible();
+    expect(screen.queryByText(/doesn’t allow|offers no inspections/)).toBeNull();
+    expect(getSubmitButton()).toBeDisabled();
+  });
+
   test("a hold is shown before anything is filled in", async () => {
     const holds = [{ name: "Fees due", message: "Pay $410 first.", isBlocking: true }];
 

@@ -75,6 +75,7 @@ export const buildPermit = createBuilder({
   description: null,
   status: "issued",
   rawStatus: "Issued",
+  isImporting: false,
   allowedInspectionTypes: ["Foundation", "Framing", "Insulation", "Final"],
   requiredInspectionTypes: [],
   holds: [],
