@@ -41,6 +41,8 @@ const acceptanceProjects = PLATFORMS.map((platform) =>
   createProject(platform, {
     displayName: `acceptance-${platform}`,
     testMatch: ["<rootDir>/tests/acceptance/**/*.test.js"],
+    // That file renders no app, so one platform is enough.
+    testPathIgnorePatterns: platform === "ios" ? [] : ["agencyRoundTrip"],
     globalSetup: "<rootDir>/tests/support/stack/globalSetup.js",
     globalTeardown: "<rootDir>/tests/support/stack/globalTeardown.js",
   }),

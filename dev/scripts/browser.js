@@ -22,6 +22,10 @@ function findChromium() {
   return executablePath;
 }
 
+function logPreviewError(message) {
+  console.error(`Error in the preview: ${message}`);
+}
+
 function launchBrowser() {
   return chromium.launch({ executablePath: findChromium(), args: BROWSER_ARGS });
 }
@@ -35,8 +39,10 @@ function launchBrowser() {
  * @param {string} options.previewUrl
  * @param {string} [options.email] Signs this user in through the real sign-in.
  * @param {Record<string, string>} [options.query] The preview's parameters, such as `now`.
+ * @param {(message: string) => void} [options.onError] Gets each console error and uncaught error.
  */
-async function openPreview(browser, { previewUrl, email, query, ...contextOptions }) {
+async function openPreview(browser, options) {
+  const { previewUrl, email, query, onError = logPreviewError, ...contextOptions } = options;
   const context = await browser.newContext({
     viewport: VIEWPORTS.regular,
     deviceScaleFactor: 2,
@@ -44,8 +50,11 @@ async function openPreview(browser, { previewUrl, email, query, ...contextOption
     isMobile: true,
     ...contextOptions,
   });
+  context.on("weberror", (webError) => onError(webError.error().message));
+  context.on("console", (message) => {
+    if (message.type() === "error") onError(`${message.text()} (${message.location().url})`);
+  });
   const page = await context.newPage();
-  page.on("pageerror", (error) => console.error(`Error in the preview: ${error.message}`));
   const url = new URL(previewUrl);
   for (const [name, value] of Object.entries({ overlay: "0", ...query })) {
     url.searchParams.set(name, value);

@@ -11,6 +11,8 @@ module.exports = async function startTestStack() {
   });
   stack.processes.on("crash", (error) => console.error(error.message));
   console.log(`\nThe stack's logs are in ${stack.processes.logDirectory}`);
+  // The phones are in another zone than the agencies that the tests book with.
+  process.env.TZ = "America/New_York";
   globalThis.testStack = stack;
   process.env[STACK_ADDRESSES_VARIABLE] = JSON.stringify(stack.addresses);
 };
