@@ -255,6 +255,8 @@ def upgrade() -> None:
         sa.Column("is_importing", sa.Boolean(), nullable=False),
         sa.Column("last_polled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("poll_failure_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("inaccessible_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("holds_read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("types_read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("relations_read_at", sa.DateTime(timezone=True), nullable=True),
