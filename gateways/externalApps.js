@@ -40,9 +40,14 @@ export function createExternalApps(linking) {
     }
   }
 
+  /** iOS also rejects when the user cancels its call prompt, and every iPhone has a dialer. */
+  async function callPhone(phone) {
+    return (await openUrl(getPhoneUrl(phone))) || Platform.OS === "ios";
+  }
+
   return {
     directions: { open: (destination) => openUrl(getDirectionsUrl(destination)) },
-    dialer: { call: (phone) => openUrl(getPhoneUrl(phone)) },
+    dialer: { call: callPhone },
     systemSettings: { open: () => linking.openSettings() },
   };
 }

@@ -34,7 +34,13 @@ test.each([
 });
 
 test("a URL that no app handles resolves with false", async () => {
-  const { dialer } = createApps(jest.fn().mockRejectedValue(new Error("No Activity found")));
+  const { directions } = createApps(jest.fn().mockRejectedValue(new Error("No Activity found")));
 
-  expect(await dialer.call("555-010-0142")).toBe(false);
+  expect(await directions.open("5 Oak St")).toBe(false);
+});
+
+test("a rejected call means no dialer on Android, and a cancelled prompt on iOS", async () => {
+  const { dialer } = createApps(jest.fn().mockRejectedValue(new Error("Unable to open URL")));
+
+  expect(await dialer.call("555-010-0142")).toBe(Platform.select({ android: false, ios: true }));
 });
