@@ -3,6 +3,7 @@
 from typing import Any
 
 from celery import Celery, Task
+from celery.signals import setup_logging
 from flask import Flask
 
 from app.config import Settings
@@ -10,6 +11,11 @@ from app.logs import bind_request_id
 from app.registry import TASK_MODULES, get_beat_intervals
 
 BROKER_TIMEOUT_SECONDS = 2
+
+
+@setup_logging.connect
+def skip_logging_setup(**options: Any) -> None:
+    """With a receiver on this signal, Celery keeps the handler and level that app.logs has set."""
 
 
 def init_celery(app: Flask, settings: Settings) -> None:
@@ -32,7 +38,6 @@ def init_celery(app: Flask, settings: Settings) -> None:
         },
         task_publish_retry=False,
         task_ignore_result=True,
-        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
         beat_schedule={
             task_name: {

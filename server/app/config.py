@@ -5,6 +5,7 @@ from typing import Annotated, Any, Literal
 
 from cryptography.fernet import Fernet
 from flask import current_app
+from limits import parse_many
 from pydantic import (
     AfterValidator,
     BeforeValidator,
@@ -22,8 +23,8 @@ MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 
 
-class ConfigurationError(SystemExit):
-    """A setting is missing or invalid. Ends the process with the message and no traceback."""
+class ConfigurationError(Exception):
+    """A setting is missing or invalid. On SystemExit, gunicorn would restart the worker forever."""
 
 
 def split_commas(value: Any) -> Any:
@@ -32,7 +33,14 @@ def split_commas(value: Any) -> Any:
     return value
 
 
+def validate_rate_limit(value: str) -> str:
+    """Flask-Limiter only logs a limit that it cannot parse, and then applies none."""
+    parse_many(value)
+    return value
+
+
 BaseUrl = Annotated[str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda u: u.rstrip("/"))]
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 CommaList = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
 
 
@@ -55,9 +63,9 @@ class Settings(BaseSettings):
     cors_origins: CommaList = []
     trusted_proxy_count: NonNegativeInt = 0
 
-    user_rate_limit: str = "600 per minute"
-    refresh_rate_limit: str = "20 per minute"
-    sign_in_ip_rate_limit: str = "60 per hour"
+    user_rate_limit: RateLimit = "600 per minute"
+    refresh_rate_limit: RateLimit = "20 per minute"
+    sign_in_ip_rate_limit: RateLimit = "60 per hour"
     sign_in_codes_per_hour: PositiveInt = 5
 
     accela_auth_url: BaseUrl

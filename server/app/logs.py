@@ -6,7 +6,9 @@ import time
 from logging.config import dictConfig
 from uuid import uuid4
 
+import psycopg
 from flask import Flask, Response, g, has_app_context, request
+from sqlalchemy import Engine, ExceptionContext, event
 
 logger = logging.getLogger(__name__)
 
@@ -20,6 +22,16 @@ class RequestIdFilter(logging.Filter):
     def filter(self, record: logging.LogRecord) -> bool:
         record.request_id = g.get("request_id") if has_app_context() else None
         return True
+
+
+@event.listens_for(Engine, "handle_error")
+def remove_error_details(context: ExceptionContext) -> None:
+    """Keep only the primary message of a PostgreSQL error: its DETAIL quotes row values."""
+    error = context.original_exception
+    if isinstance(error, psycopg.Error) and error.diag.message_primary:
+        error.args = (error.diag.message_primary,)
+        if context.sqlalchemy_exception:
+            context.sqlalchemy_exception.args = error.args
 
 
 def bind_request_id(request_id: str | None) -> None:

@@ -38,3 +38,8 @@ def test_list_setting_is_read_from_a_comma_separated_variable(monkeypatch):
     monkeypatch.setenv("APP_RETURN_URLS", "greentag://, exp://")
 
     assert load_settings(VALID_SETTINGS).app_return_urls == ["greentag://", "exp://"]
+
+
+def test_malformed_rate_limit_refuses_start_up():
+    with pytest.raises(ConfigurationError, match="USER_RATE_LIMIT"):
+        load_settings(VALID_SETTINGS | {"user_rate_limit": "600/min"})

@@ -1,5 +1,11 @@
 const path = require("node:path");
-const { DEV_DIRECTORY, ROOT_DIRECTORY, getNodeProgram, getPythonProgram } = require("../paths");
+const {
+  DEV_DIRECTORY,
+  ROOT_DIRECTORY,
+  SERVER_DIRECTORY,
+  getNodeProgram,
+  getPythonProgram,
+} = require("../paths");
 const { LOOPBACK_HOST } = require("./ports");
 
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
@@ -30,14 +36,11 @@ function defineFakes({ env, host, ports, isPersistent }) {
 
 function defineApi({ env, host, ports, webProcessCount }) {
   const options = formatOptions({
+    config: path.join(SERVER_DIRECTORY, "gunicorn.conf.py"),
     bind: `${getBindHost(host)}:${ports.api}`,
-    "worker-class": "gevent",
-    "worker-connections": 4000,
     workers: webProcessCount,
     timeout: 120,
     "graceful-timeout": 1,
-    // Longer than clients keep an idle connection, so that none reuses one that is closing.
-    "keep-alive": 75,
   });
   const args = [...options, "--no-control-socket", "server.application:create_stack_app()"];
   const readyUrl = `http://${LOOPBACK_HOST}:${ports.api}/health`;

@@ -3,6 +3,7 @@
 from pathlib import Path
 
 import click
+from cryptography.fernet import InvalidToken
 from flask.cli import AppGroup
 from sqlalchemy import select
 
@@ -37,7 +38,12 @@ def rotate_keys() -> None:
     for token_id in token_ids:
         # The row lock keeps a concurrent refresh from being overwritten with its old tokens.
         if row := db.session.get(AgencyToken, token_id, with_for_update=True):
-            row.encrypted_access_token = cipher.rotate(row.encrypted_access_token).decode()
-            row.encrypted_refresh_token = cipher.rotate(row.encrypted_refresh_token).decode()
+            try:
+                row.encrypted_access_token = cipher.rotate(row.encrypted_access_token).decode()
+                row.encrypted_refresh_token = cipher.rotate(row.encrypted_refresh_token).decode()
+            except InvalidToken:
+                raise click.ClickException(
+                    f"No key in AGENCY_TOKEN_KEYS decrypts link {row.link_id}; add the old key."
+                ) from None
         commit()
     click.echo(f"Encrypted the tokens of {len(token_ids)} links with the first key.")

@@ -53,11 +53,7 @@ def write_change_log() -> list[UUID]:
     if not has_access_changes and not any(pending.ids_by_model.values()):
         return []
 
-    # Without this lock, a row that is added while a user gains access is missed by both
-    # transactions. It is held only from here to the commit.
-    lock = func.pg_advisory_xact_lock if has_access_changes else func.pg_advisory_xact_lock_shared
-    db.session.execute(select(lock(ACCESS_LOCK_ID)))
-
+    lock_change_log(is_exclusive=bool(has_access_changes))
     resolve_access_changes(pending)
     entries_by_user: defaultdict[UUID, dict[tuple[str, str], Entry]] = defaultdict(dict)
     for collection in COLLECTIONS:
@@ -69,6 +65,16 @@ def write_change_log() -> list[UUID]:
     for user_id in user_ids:
         append_entries(user_id, list(entries_by_user[user_id].values()))
     return user_ids
+
+
+def lock_change_log(is_exclusive: bool) -> None:
+    """Take the lock that must precede any write to the log. It is held until the commit.
+
+    Access changes hold it exclusively. Otherwise a row that is added while a user gains access is
+    missed by both transactions.
+    """
+    lock = func.pg_advisory_xact_lock if is_exclusive else func.pg_advisory_xact_lock_shared
+    db.session.execute(select(lock(ACCESS_LOCK_ID)))
 
 
 def resolve_access_changes(pending: PendingChanges) -> None:

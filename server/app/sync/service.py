@@ -11,6 +11,7 @@ from app.models.project import Permit, PermitAccess
 from app.models.sync import SyncChange
 from app.models.user import User
 from app.sql import match_any
+from app.sync.change_log import lock_change_log
 from app.sync.entities import COLLECTIONS
 from app.sync.serialization import serialize_entities
 from app.sync.tracking import record_access_changes
@@ -20,12 +21,14 @@ CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{16})\.(?P<sequence>[0-9]{1,18})
 
 # The epoch changes when the database is restored, after which sequence numbers repeat: a logical
 # restore gives the table a new oid, and point-in-time recovery or failover starts a new timeline.
+# New clusters assign the same oids and timeline, so the cluster's identifier is included too.
 SELECT_LOG_HEAD = text("""
     SELECT
         left(md5(concat_ws(
             ':',
             CAST(:user_id AS uuid),
             CAST(CAST('sync_counters' AS regclass) AS oid),
+            (SELECT system_identifier FROM pg_control_system()),
             left(pg_walfile_name(pg_current_wal_lsn()), 8)
         )), 16),
         coalesce((SELECT last_sequence FROM sync_counters WHERE user_id = :user_id), 0)
@@ -82,7 +85,12 @@ def list_change_groups(user: User, after_sequence: int) -> list[Any]:
 
 
 def resend_link_entities(link: AgencyLink) -> None:
-    """Send everything under link again, including what was withheld while it was expired."""
+    """Send everything under link again, including what was withheld while it was expired.
+
+    Call it directly before commit(): it takes the log's lock, which comes after all row locks.
+    """
+    db.session.flush()
+    lock_change_log(is_exclusive=True)
     project_ids = db.session.scalars(
         select(Permit.project_id).join(PermitAccess).where(PermitAccess.link_id == link.id)
     ).all()

@@ -113,3 +113,11 @@ def test_tokens_decrypt_without_the_old_key_after_rotation(app, link, override_s
 
     override_settings(agency_token_keys=[new_key])
     assert get_stored_refresh_token(link) == "agency-refresh"
+
+
+def test_rotation_without_the_old_key_names_the_cause(app, link, override_settings):
+    override_settings(agency_token_keys=[Fernet.generate_key().decode()])
+
+    result = app.test_cli_runner().invoke(args=["agencies", "rotate-keys"])
+
+    assert "No key in AGENCY_TOKEN_KEYS decrypts" in result.output

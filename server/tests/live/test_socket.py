@@ -1,11 +1,5 @@
 """The socket under gunicorn, with events that this process emits through Redis."""
 
-import os
-import socket
-import subprocess
-import sys
-from pathlib import Path
-
 import pytest
 import socketio
 from sqlalchemy import delete, text
@@ -16,7 +10,7 @@ from app.extensions import db
 from app.models.user import AuthSession
 from tests.factories import create_access_token, create_user
 from tests.message_factories import post_message
-from tests.settings import TEST_SETTINGS
+from tests.processes import build_environment, run_gunicorn
 
 TIMEOUT_SECONDS = 60
 APPLICATION_NAME = "socket-test-server"
@@ -29,27 +23,11 @@ def socket_events():
 
 @pytest.fixture(scope="module")
 def server_url(shared_app):
-    settings = shared_app.extensions["settings"]
-    values = TEST_SETTINGS | {
-        "agency_token_keys": ",".join(settings.agency_token_keys),
-        "database_url": settings.database_url,
-        "redis_key_prefix": settings.redis_key_prefix,
-        "attachments_directory": settings.attachments_directory,
-        "socket_session_check_seconds": 0.2,
-        "pgappname": APPLICATION_NAME,
-    }
-    environment = os.environ | {name.upper(): str(value) for name, value in values.items()}
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        bind_address = f"fd://{listener.fileno()}"
-        options = ["-k", "gevent", "-b", bind_address, "-c", os.devnull, "--graceful-timeout", "1"]
-        with subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", *options, "wsgi:app"],
-            cwd=Path(__file__).parents[2],
-            env=environment,
-            pass_fds=[listener.fileno()],
-        ) as process:
-            yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-            process.terminate()
+    environment = build_environment(
+        shared_app, socket_session_check_seconds=0.2, pgappname=APPLICATION_NAME
+    )
+    with run_gunicorn(environment) as url:
+        yield url
 
 
 @pytest.fixture
