@@ -8,8 +8,11 @@ from flask import Request, Response
 from marshmallow import EXCLUDE, Schema, fields, missing
 from pydantic.alias_generators import to_camel
 from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from app.errors import ApiError
+
+MAX_BODY_BYTES = 64 * 1024
 
 
 class CamelCaseSchema(Schema):
@@ -47,10 +50,15 @@ class RequestParser(FlaskParser):
     """Parses JSON with orjson, which refuses unpaired surrogates and unbounded nesting."""
 
     def load_json(self, req: Request, schema: Schema) -> Any:
-        if not req.get_data():
+        # Werkzeug truncates a chunked body at max_content_length instead of raising an error.
+        req.max_content_length = MAX_BODY_BYTES + 1
+        body = req.get_data()
+        if len(body) > MAX_BODY_BYTES:
+            raise RequestEntityTooLarge
+        if not body:
             return missing
         try:
-            return orjson.loads(req.get_data())
+            return orjson.loads(body)
         except orjson.JSONDecodeError as error:
             raise ApiError(400, "bad_request", f"Body is not valid JSON: {error.msg}.") from None
 

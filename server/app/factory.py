@@ -8,7 +8,7 @@ from flask_cors import CORS
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from app.api import Api
+from app.api import MAX_BODY_BYTES, Api
 from app.auth.guard import init_authentication
 from app.celery_app import init_celery
 from app.clock import Clock, get_system_time
@@ -20,7 +20,6 @@ from app.logs import init_logging
 from app.rate_limits import limiter
 from app.registry import BLUEPRINTS, COMMAND_GROUPS
 
-MAX_BODY_BYTES = 64 * 1024
 REDIS_TIMEOUT_SECONDS = 1
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 

@@ -49,6 +49,14 @@ def commit() -> None:
             logger.exception("Side effect failed after commit")
 
 
+def release_connection() -> None:
+    """Return a read-only transaction's connection to the pool, before a wait of unknown length.
+
+    Loaded rows keep their values but leave the session, so changes to them are not saved.
+    """
+    db.session.close()
+
+
 @event.listens_for(Session, "after_transaction_end")
 def discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:

@@ -117,4 +117,5 @@ def accela_fake(accela_fake_server, override_settings):
     override_settings(accela_api_url=url, accela_auth_url=url)
     fake = AccelaFake(accela_fake_server.app)
     fake.context.state, fake.context.traffic = AccelaState(), Traffic()
+    fake.context.unavailable_services.clear()
     return fake

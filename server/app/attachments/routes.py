@@ -13,6 +13,7 @@ from app.auth.guard import get_current_user
 from app.models.message import Attachment
 from app.rate_limits import limiter
 from app.sync.entities.messages import AttachmentSchema
+from app.transactions import release_connection
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 JPEG_RESPONSE: dict[str, Any] = {
@@ -28,8 +29,10 @@ class PhotoUploadSchema(CamelCaseSchema):
 
 
 @blueprint.before_request
-def raise_body_limit() -> None:
+def prepare_transfer() -> None:
     request.max_content_length = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
+    # An upload on a weak signal takes a minute or more.
+    release_connection()
 
 
 @blueprint.put("/threads/<uuid:thread_id>/attachments/<uuid:attachment_id>")

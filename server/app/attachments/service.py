@@ -1,5 +1,6 @@
 """Photos on messages."""
 
+from functools import partial
 from pathlib import Path
 from typing import IO
 from uuid import UUID
@@ -9,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from app.attachments.images import Photo, convert_photo
 from app.attachments.storage import Variant, get_file_path, write_file
+from app.background import run_cpu_bound
 from app.clock import get_now
 from app.errors import NotFoundError, ValidationFailedError
 from app.extensions import db
@@ -21,7 +23,7 @@ from app.messages.participants import (
 from app.models.message import Attachment
 from app.models.user import User
 from app.sql import match_any
-from app.transactions import commit
+from app.transactions import commit, release_connection
 
 
 def upload_attachment(
@@ -31,7 +33,9 @@ def upload_attachment(
     participant = get_participant(user, thread_id)
     if db.session.get(Attachment, attachment_id) is None:
         require_write_permission(participant)
-        save_photo(participant, attachment_id, convert_photo(stream.read()))
+        release_connection()
+        photo = run_cpu_bound(partial(convert_photo, stream.read()))
+        save_photo(participant, attachment_id, photo)
 
     attachment = db.session.get_one(Attachment, attachment_id)
     if (attachment.thread_id, attachment.uploader_id) != (thread_id, participant.contact_id):

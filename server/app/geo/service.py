@@ -10,10 +10,11 @@ from app.clients.routing import RoutingClient
 from app.clock import get_now
 from app.config import get_settings
 from app.errors import NotFoundError
+from app.extensions import db
 from app.models.project import Project
 from app.models.user import User
 from app.projects.access import get_accessible_project
-from app.transactions import commit
+from app.transactions import commit, release_connection
 
 # A unit or lot at the end of the street line.
 UNIT_PATTERN = re.compile(
@@ -27,6 +28,7 @@ def geocode_address(address: str) -> Coordinates:
     base_url = get_settings().nominatim_url
     if base_url is None:
         raise LocationServiceError("NOMINATIM_URL is not set")
+    release_connection()
     # Nominatim finds nothing if the query has a word that its data lacks, as units usually are.
     for query in dict.fromkeys([address, UNIT_PATTERN.sub("", address)]):
         if coordinates := GeocodingClient(base_url).find_coordinates(query):
@@ -42,7 +44,8 @@ def locate_project(project: Project) -> Coordinates:
         raise NotFoundError("Address")
     locality = [project.city, project.state] if project.city else [project.agency.jurisdiction]
     coordinates = geocode_address(", ".join(filter(None, [project.address, *locality])))
-    project.lat, project.lng = coordinates.lat, coordinates.lng
+    if current_project := db.session.get(Project, project.id):
+        current_project.lat, current_project.lng = coordinates.lat, coordinates.lng
     commit()
     return coordinates
 
@@ -53,7 +56,9 @@ def get_project_route(user: User, project_id: UUID, origin: Coordinates) -> dict
     base_url = get_settings().osrm_url
     if base_url is None:
         raise LocationServiceError("OSRM_URL is not set")
-    route = RoutingClient(base_url).find_route(origin, locate_project(project))
+    destination = locate_project(project)
+    release_connection()
+    route = RoutingClient(base_url).find_route(origin, destination)
     if route is None:
         raise NotFoundError("Route")
     return {

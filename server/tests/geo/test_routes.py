@@ -1,9 +1,11 @@
 import logging
 
 import pytest
+import requests
 import responses
 
 from app.config import get_settings
+from app.extensions import db
 from tests.factories import create_permit, create_project, create_user
 
 ORIGIN = {"originLat": 44.123456, "originLng": -116.654321}
@@ -13,7 +15,6 @@ FULL_ADDRESS = "418 Alder St, Riverton, OR"
 @pytest.fixture(autouse=True)
 def use_fakes(accela_fake, override_settings):
     """The fake agencies' server also has Nominatim and OSRM, which know its records' addresses."""
-    accela_fake.context.unavailable_services.clear()
     accela_fake.create_record(address="418 Alder St")
     url = get_settings().accela_api_url
     override_settings(nominatim_url=f"{url}/nominatim", osrm_url=f"{url}/osrm")
@@ -122,3 +123,18 @@ def test_outage_is_reported_without_the_origin(client, user, accela_fake, caplog
     assert response.json["error"]["code"] == "service_unavailable"
     assert "Location service failed" in logged_values
     assert "44.123" not in logged_values + response.text
+
+
+def test_no_database_connection_is_held_during_a_service_call(client, user, monkeypatch):
+    project = create_site(user, lat=None, lng=None)
+    transaction_states = []
+    send_request = requests.get
+
+    def record_transaction_state(*args, **options):
+        transaction_states.append(db.session().in_transaction())
+        return send_request(*args, **options)
+
+    monkeypatch.setattr(requests, "get", record_transaction_state)
+
+    assert get_route(client, project).status_code == 200
+    assert transaction_states == [False, False]
