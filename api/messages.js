@@ -11,6 +11,10 @@ export function createMessage(sendRequest, threadId, { id, body, attachmentIds }
   return sendRequest({ method: "POST", url: `/threads/${threadId}/messages`, data });
 }
 
+export function deleteMessage(sendRequest, threadId, messageId) {
+  return sendRequest({ method: "DELETE", url: `/threads/${threadId}/messages/${messageId}` });
+}
+
 export function markMessagesRead(sendRequest, threadId, messageIds) {
   return sendRequest({ method: "POST", url: `/threads/${threadId}/read`, data: { messageIds } });
 }

@@ -55,7 +55,7 @@ export function useThread(threadId) {
     async (message) => {
       const isConfirmed = await confirmAction({
         title: "Delete this message?",
-        message: "It will be removed from this phone and won’t be tried again.",
+        message: "It will be removed and won’t be tried again.",
         confirmLabel: "Delete",
         isDestructive: true,
       });

@@ -6,9 +6,9 @@ import AppText from "../ui/AppText";
 import Button from "../ui/Button";
 import Icon from "../ui/Icon";
 
-/** Why a message was not sent, with Retry. Only a message that is still queued can be deleted. */
+/** Why a message was not sent, with Delete and Retry. */
 export default function FailedMessageActions({ message, onRetry, onDiscard }) {
-  const { failureReason, errorCode, isQueued } = message;
+  const { failureReason, errorCode } = message;
   const reason = failureReason ?? (errorCode && getErrorMessage({ code: errorCode }));
 
   return (
@@ -18,15 +18,13 @@ export default function FailedMessageActions({ message, onRetry, onDiscard }) {
         <AppText variant="caption" color="danger" role="alert">
           Not sent
         </AppText>
-        {isQueued && (
-          <Button
-            label="Delete"
-            accessibilityLabel="Delete unsent message"
-            variant="dangerLink"
-            onPress={() => onDiscard(message)}
-            style={styles.action}
-          />
-        )}
+        <Button
+          label="Delete"
+          accessibilityLabel="Delete unsent message"
+          variant="dangerLink"
+          onPress={() => onDiscard(message)}
+          style={styles.action}
+        />
         <Button
           label="Retry"
           variant="link"

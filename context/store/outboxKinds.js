@@ -20,6 +20,7 @@ export const OUTBOX_KINDS = {
   inspectionDiscard: "inspectionDiscard",
   correction: "correction",
   message: "message",
+  messageDiscard: "messageDiscard",
   readMark: "readMark",
   nickname: "nickname",
 };

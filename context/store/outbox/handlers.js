@@ -1,5 +1,10 @@
 import { createInspection, deleteInspection, updateCorrection } from "../../../api/inspections";
-import { createMessage, markMessagesRead, uploadAttachment } from "../../../api/messages";
+import {
+  createMessage,
+  deleteMessage,
+  markMessagesRead,
+  uploadAttachment,
+} from "../../../api/messages";
 import { updateProject } from "../../../api/projects";
 import { getRefusalMessage } from "../../../utils/errorMessages";
 import { getProjectTitle } from "../../../utils/projectSummary";
@@ -97,6 +102,13 @@ function refuseMessageItem({ session }, item, error) {
   return updateItem(session, item.id, fields);
 }
 
+async function sendMessageDiscardItem({ session }, item) {
+  await deleteMessage(session.sendRequest, item.parentId, item.entityId);
+  await writeServerResult(session, () => ({
+    removals: { outbox: [item.id], messages: [item.entityId] },
+  }));
+}
+
 async function sendReadMarkItem({ session }, item) {
   const { messageIds } = item.payload;
   await markMessagesRead(session.sendRequest, item.parentId, messageIds);
@@ -118,5 +130,6 @@ export const OUTBOX_HANDLERS = {
   [OUTBOX_KINDS.correction]: { send: sendCorrectionItem, refuse: dropItem },
   [OUTBOX_KINDS.nickname]: { send: sendNicknameItem, refuse: dropItem },
   [OUTBOX_KINDS.message]: { send: sendMessageItem, refuse: refuseMessageItem },
+  [OUTBOX_KINDS.messageDiscard]: { send: sendMessageDiscardItem, refuse: dropItem },
   [OUTBOX_KINDS.readMark]: { send: sendReadMarkItem, refuse: dropItem },
 };

@@ -34,7 +34,7 @@ const selectSyncedMessagesByThreadId = createSelector(
 export const selectMessagesByThreadId = createSelector(
   [
     selectSyncedMessagesByThreadId,
-    createOutboxSelector(OUTBOX_KINDS.message, OUTBOX_KINDS.readMark),
+    createOutboxSelector(OUTBOX_KINDS.message, OUTBOX_KINDS.messageDiscard, OUTBOX_KINDS.readMark),
   ],
   overlayMessages,
 );

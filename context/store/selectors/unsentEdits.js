@@ -108,6 +108,9 @@ function applyMessageEdit(rows, item) {
   if (item.kind === OUTBOX_KINDS.message) {
     return upsertRow(rows, item.entityId, (row) => applyMessage(item, row));
   }
+  if (item.kind === OUTBOX_KINDS.messageDiscard) {
+    return rows.filter((row) => row.id !== item.entityId || row.state !== "failed");
+  }
   const messageIds = new Set(item.payload.messageIds);
   return rows.map((row) => (messageIds.has(row.id) ? applyReadMark(item, row) : row));
 }

@@ -1,7 +1,7 @@
 import { ApiError } from "../../../api/ApiError";
 import { createAttachmentSource, MAX_READ_MARK_COUNT } from "../../../api/messages";
 import { getRow } from "../entityTable";
-import { createItem, createItemRemoval } from "../outbox/items";
+import { createItem } from "../outbox/items";
 import { listUnsentPhotos, removePhotos } from "../outbox/photos";
 import { enqueueItems } from "../outbox/sender";
 import { OUTBOX_KINDS } from "../outboxKinds";
@@ -65,23 +65,30 @@ export function retryMessage(messageId) {
 }
 
 /**
- * Discards an outbox message (`isQueued`) that has failed or was never transmitted. Rejects with
- * `already_transmitted` for any other.
+ * Discards a message that has failed, on the phone or on the server, or was never transmitted.
+ * Works offline. Rejects with `already_transmitted` for any other.
  */
 export function discardMessage(messageId) {
   return createSessionThunk(async (context) => {
     let item;
     await enqueueItems(context, (state) => {
       item = selectMessageItem(state, messageId);
-      if (!item || (item.status === "queued" && item.wasTransmitted)) {
+      const synced = getRow(state.entities.messages, messageId);
+      const isInFlight = item?.status === "queued" && item.wasTransmitted;
+      if (isInFlight || (synced ? synced.state !== "failed" : !item)) {
         throw new ApiError(
           "already_transmitted",
           `Message ${messageId} may have reached the server`,
         );
       }
-      return createItemRemoval(item);
+      const kind = OUTBOX_KINDS.messageDiscard;
+      const fields = { kind, parentId: synced?.threadId, entityId: messageId, payload: {} };
+      return {
+        removals: { outbox: item ? [item.id] : [] },
+        changes: { outbox: synced ? [createItem(context.services, fields)] : [] },
+      };
     });
-    await removePhotos(context.services, listUnsentPhotos({ outbox: [item] }));
+    if (item) await removePhotos(context.services, listUnsentPhotos({ outbox: [item] }));
   });
 }
 

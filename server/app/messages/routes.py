@@ -6,7 +6,7 @@ from flask import Response
 from app.api import Blueprint, build_json_response
 from app.auth.guard import get_current_user
 from app.messages.schemas import NewMessageSchema, ReadReceiptSchema, ThreadListSchema
-from app.messages.service import mark_messages_read, send_message
+from app.messages.service import discard_message, mark_messages_read, send_message
 from app.models.message import Message, Thread
 from app.sync.entities.messages import MessageSchema
 from app.sync.serialization import serialize_entities, serialize_entity
@@ -29,6 +29,13 @@ def create_message(thread_id: UUID, message_id: UUID, **content: Any) -> Respons
     user = get_current_user()
     send_message(user, thread_id, message_id, **content)
     return build_json_response(serialize_entity(user, Message, message_id), 201)
+
+
+@blueprint.delete("/threads/<uuid:thread_id>/messages/<uuid:message_id>")
+@blueprint.response(204)
+def delete_message(thread_id: UUID, message_id: UUID) -> None:
+    """Discard one's own failed message."""
+    discard_message(get_current_user(), thread_id, message_id)
 
 
 @blueprint.post("/threads/<uuid:thread_id>/read")

@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from app.attachments.service import claim_attachments
 from app.clock import get_now
-from app.errors import NotFoundError
+from app.errors import ApiError, NotFoundError
 from app.extensions import db
 from app.messages.agency_delivery import queue_agency_writes
 from app.messages.history import advance_last_message_time, append_message, lock_thread
@@ -48,6 +48,25 @@ def send_message(
         message.sent_at = advance_last_message_time(thread, get_now())
     if thread.permit is not None:
         queue_agency_writes(user, thread.permit, message)
+    commit()
+
+
+def discard_message(user: User, thread_id: UUID, message_id: UUID) -> None:
+    """Delete user's failed message with its photos."""
+    participant = get_participant(user, thread_id)
+    thread = participant.thread
+    lock_thread(thread)
+    message = db.session.get(Message, message_id)
+    if not message or (message.thread_id, message.sender_id) != (thread_id, participant.contact_id):
+        raise NotFoundError("Message")
+    if message.state != "failed":
+        reason = f"Only a failed message can be discarded; state={message.state}."
+        raise ApiError(409, "invalid_status", reason)
+
+    db.session.delete(message)
+    thread.last_message_at = db.session.scalar(
+        select(func.max(Message.sent_at)).where(Message.thread_id == thread_id)
+    )
     commit()
 
 

@@ -7,7 +7,7 @@ from app.agency_writes.tasks import resume_stalled_writes
 from app.attachments.storage import get_file_path
 from app.transactions import commit
 from tests.message_factories import post_message, put_photo
-from tests.sync_helpers import list_entities
+from tests.sync_helpers import get_sync_page, list_entities
 
 REFUSAL_TEXT = "Fees owed: Pay the balance before booking."
 
@@ -130,6 +130,25 @@ def test_refused_message_blocks_nothing_and_can_be_retried(
     assert (retried["state"], retried["failureReason"]) == ("sending", None)
     assert list_comment_bodies(record) == ["Second", "First"]
     assert list_states(client) == ["sent", "sent"]
+
+
+def test_refused_message_can_be_discarded(client, inspector_thread, accela_fake, task_queue):
+    accela_fake.add_fault("refusal", operation="create_comments")
+    message_id = post_photos(client, inspector_thread, 1)["id"]
+    task_queue.run_all()
+
+    client.delete(f"/threads/{inspector_thread.id}/messages/{message_id}")
+
+    assert get_sync_page(client)["removals"]["messages"] == [message_id]
+    assert list_entities(client, "threads")[0]["lastMessageAt"] is None
+
+
+def test_message_that_is_being_sent_cannot_be_discarded(client, inspector_thread):
+    message_id = post_message(client, inspector_thread).json["id"]
+
+    response = client.delete(f"/threads/{inspector_thread.id}/messages/{message_id}")
+
+    assert (response.status_code, list_states(client)) == (409, ["sending"])
 
 
 def test_comment_names_its_documents(client, inspector_thread, record, task_queue):

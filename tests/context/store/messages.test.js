@@ -99,6 +99,23 @@ test("discarding an unsent message removes it and its photo", async () => {
   expect(services.photos.storedIds.size).toBe(0);
 });
 
+test("a message that the agency refused is discarded offline, then on the server", async () => {
+  const route = "DELETE /threads/thread-1/messages/message-1";
+  const { app, server, services } = await startSignedInApp({
+    isOnline: false,
+    account: { messages: [buildMessage({ state: "failed" })] },
+    handlers: { [route]: () => ({ status: 204 }) },
+  });
+
+  await app.dispatch(discardMessage("message-1"));
+  expect(app.select(selectThreadMessages, "thread-1")).toEqual([]);
+  services.connectivity.setOnline(true);
+  await app.waitFor(selectIsOutboxEmpty);
+
+  expect(server.getRequests(route)).toHaveLength(1);
+  expect(app.select(selectThreadMessages, "thread-1")).toEqual([]);
+});
+
 test("a read mark applies offline and is sent after a reconnect", async () => {
   const route = "POST /threads/thread-1/read";
   const { app, server, services } = await startSignedInApp({
