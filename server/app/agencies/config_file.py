@@ -4,7 +4,7 @@ import re
 import tomllib
 from datetime import date, datetime, time
 from pathlib import Path
-from typing import Annotated, Any, Literal, Self
+from typing import Annotated, Any, Literal, Self, TypeVar
 from zoneinfo import available_timezones
 
 from pydantic import (
@@ -30,6 +30,26 @@ class AgencyFileError(Exception):
 
 def fold_case(value: Any) -> Any:
     return value.strip().casefold() if isinstance(value, str) else value
+
+
+def collapse_whitespace(value: Any) -> Any:
+    """Also replaces the no-break spaces of text that was pasted from a web page."""
+    return " ".join(value.split()) if isinstance(value, str) else value
+
+
+def reject_boolean(value: Any) -> Any:
+    if isinstance(value, bool):
+        raise ValueError("expected a number")
+    return value
+
+
+def fold_keys(table: Any) -> Any:
+    if not isinstance(table, dict):
+        return table
+    folded_table = {fold_case(key): value for key, value in table.items()}
+    if len(folded_table) < len(table):
+        raise ValueError("a key is repeated in different letter case")
+    return folded_table
 
 
 def parse_timezone(name: str) -> str:
@@ -61,14 +81,16 @@ def parse_time(value: Any) -> time:
     return time(int(hour), int(minute))
 
 
-Name = Annotated[str, Field(min_length=1)]
-Hours = Annotated[int, Field(ge=0, le=720)]
+Name = Annotated[str, Field(min_length=1), BeforeValidator(collapse_whitespace)]
+Hours = Annotated[int, Field(ge=0, le=720), BeforeValidator(reject_boolean)]
+Days = Annotated[int, Field(gt=0, le=3650), BeforeValidator(reject_boolean)]
 ClockTime = Annotated[time, BeforeValidator(parse_time)]
 FoldedCase = BeforeValidator(fold_case)
-AgencyStatus = Annotated[str, FoldedCase]
 InspectionOverride = Literal[
     "requested", "scheduled", "in_progress", "cancelled", "pass", "partial", "fail", "none"
 ]
+Status = TypeVar("Status")
+Overrides = Annotated[dict[str, Annotated[Status, FoldedCase]], BeforeValidator(fold_keys)]
 
 
 class Table(BaseModel):
@@ -78,13 +100,8 @@ class Table(BaseModel):
 
     @model_validator(mode="before")
     @classmethod
-    def fold_keys(cls, table: Any) -> Any:
-        if not isinstance(table, dict):
-            return table
-        folded_table = {fold_case(key): value for key, value in table.items()}
-        if len(folded_table) < len(table):
-            raise ValueError("a key is repeated in different letter case")
-        return folded_table
+    def fold_table_keys(cls, table: Any) -> Any:
+        return fold_keys(table)
 
 
 class TimeRange(Table):
@@ -125,10 +142,10 @@ class AgencyDefinition(Table):
     window_hours: WindowHours = WindowHours()
     observes_federal_holidays: bool = True
     closed_dates: list[ClosedDate] = []
-    inspection_status_overrides: dict[AgencyStatus, Annotated[InspectionOverride, FoldedCase]] = {}
-    permit_status_overrides: dict[AgencyStatus, Annotated[PermitStatus, FoldedCase]] = {}
+    inspection_status_overrides: Overrides[InspectionOverride] = {}
+    permit_status_overrides: Overrides[PermitStatus] = {}
     is_messaging_enabled: bool = False
-    permit_validity_days: Annotated[int, Field(gt=0, le=3650)] | None = None
+    permit_validity_days: Days | None = None
 
 
 class AgencyFile(Table):

@@ -55,6 +55,7 @@ def get_closed_dates():
         ('"RIVERTON"', '"Riverton"'),
         ('"15:00"', '"3:00 pm"'),
         ('"15:00"', '"3PM"'),
+        ("City of", "City\u00a0of"),
         ('"15:00"', "15:00:00"),
         ('"Mon", "Tue"', '"MONDAY", "tues"'),
         ('"Not Ready" = "fail"', '"NOT READY" = "Fail"'),
@@ -71,6 +72,8 @@ def test_file_as_people_save_it_loads_the_same(write_file, original, replacement
     [
         ('"15:00"', '"3:00"', "next_day_cutoff_time = '3:00': is ambiguous"),
         ("America/Los_Angeles", "EST", "timezone = 'EST': expected an IANA time zone"),
+        ("= 24", "= true", "cancel_cutoff_hours = True: expected a number"),
+        ('"fail"', '"fail", "NOT READY" = "pass"', "overrides: a key is repeated"),
         ("work_days", "workdays", "agencies #1 workdays"),
         ("cancel_cutoff_hours = 24", "", "cancel_cutoff_hours: Field required"),
         ('"City of Riverton"', "“City of Riverton”", "not valid TOML.*line 4"),
