@@ -15,7 +15,7 @@ from app.factory import create_app
 from tests.factories import create_access_token, create_user
 from tests.settings import DATABASE_SERVER_URL, NOW, TEST_SETTINGS
 
-pytest_plugins = ["tests.accela_fake", "tests.message_fixtures"]
+pytest_plugins = ["tests.accela_fake", "tests.full_account", "tests.message_fixtures"]
 
 
 @dataclass

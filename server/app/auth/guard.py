@@ -7,6 +7,7 @@ from flask import Flask, Request, current_app, request
 from flask_login import current_user
 from sqlalchemy import select
 
+from app.api import Blueprint
 from app.auth.tokens import decode_token
 from app.errors import ApiError
 from app.extensions import db, login_manager
@@ -16,8 +17,10 @@ View = TypeVar("View", bound=Callable[..., Any])
 
 
 def allow_anonymous(view: View) -> View:
+    """Exempt view from the token check, and mark it as public in the OpenAPI file."""
     view.__dict__["is_public"] = True
-    return view
+    public_view: View = Blueprint.doc(security=[])(view)
+    return public_view
 
 
 def find_user_by_access_token(access_token: str) -> User | None:

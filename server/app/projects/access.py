@@ -11,6 +11,7 @@ from app.extensions import db
 from app.models.agency import AgencyLink
 from app.models.project import Permit, PermitAccess, Project
 from app.models.user import User
+from app.notifications.revocation import revoke_notifications
 from app.projects.contacts import update_contractor_contacts
 from app.sql import match_any
 from app.sync.tracking import record_access_changes
@@ -84,3 +85,4 @@ def revoke_link_access(link: AgencyLink, kept_external_ids: Collection[str] = ()
     if project_ids:
         record_access_changes(project_ids)
         update_contractor_contacts(project_ids)
+        revoke_notifications(link.user_id)
