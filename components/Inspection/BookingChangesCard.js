@@ -1,8 +1,8 @@
 import { isChangeRestricted } from "../../utils/inspectionStatus";
 import { describeAvailability } from "../../utils/inspectionSummary";
 import AppText from "../ui/AppText";
+import ButtonRow from "../ui/ButtonRow";
 import Card from "../ui/Card";
-import ButtonRow from "./ButtonRow";
 
 /** The deadlines of a booking, with Cancel while it is allowed and Call once something is not. */
 export default function BookingChangesCard({

@@ -6,7 +6,6 @@ import MonthCalendar from "../Request/MonthCalendar";
 import Button from "../ui/Button";
 import Chip from "../ui/Chip";
 import ChipRow from "../ui/ChipRow";
-import FilterPill from "../ui/FilterPill";
 
 const PRESET_RANGES = [null, ...DATE_PRESETS.map(({ value }) => ({ preset: value }))];
 
@@ -61,6 +60,7 @@ function DateRangeSheet({ value, isUpcoming, today, onSelect, onClose }) {
 /** Filter whose value is null, {preset} or {startDate, endDate}. */
 export default function DateRangeFilter({ value, isUpcoming, today, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
+  const label = getDateRangeLabel(value, isUpcoming);
 
   function handleSelect(dateRange) {
     onChange(dateRange);
@@ -69,11 +69,12 @@ export default function DateRangeFilter({ value, isUpcoming, today, onChange }) 
 
   return (
     <>
-      <FilterPill
-        title="Date"
-        label={getDateRangeLabel(value, isUpcoming)}
-        isActive={value !== null}
-        isOpen={isOpen}
+      <Chip
+        role="button"
+        accessibilityLabel={`Date: ${label}`}
+        label={label}
+        isSelected={value !== null}
+        aria-expanded={isOpen}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

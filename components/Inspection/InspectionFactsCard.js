@@ -1,8 +1,8 @@
 import AppText from "../ui/AppText";
+import ButtonRow from "../ui/ButtonRow";
 import Card from "../ui/Card";
 import Divider from "../ui/Divider";
 import LabelValueRow from "../ui/LabelValueRow";
-import ButtonRow from "./ButtonRow";
 
 /** Who and where of an inspection, with links to its project and permit. */
 export default function InspectionFactsCard({ graph, onOpenProject, onOpenPermit }) {

@@ -1,7 +1,7 @@
 import { useDirections } from "../../hooks/useDirections";
 import { useInspectorThread } from "../../hooks/useInspectorThread";
 import { isEditable } from "../../utils/inspectionStatus";
-import ButtonRow from "./ButtonRow";
+import ButtonRow from "../ui/ButtonRow";
 
 /** The secondary actions of an inspection. Call stands in where the inspector cannot be messaged. */
 export default function InspectionShortcuts({

@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { ROUTES } from "../../constants/routes";
-import { getErrorMessage } from "../../utils/errorMessages";
 import EmptyState from "../ui/EmptyState";
-import ErrorState from "../ui/ErrorState";
-import SkeletonList from "../ui/SkeletonList";
+import FirstLoadState from "../ui/FirstLoadState";
 
 const EMPTY_LISTS = {
   upcoming: {
@@ -23,15 +21,8 @@ const EMPTY_LISTS = {
 /** Says why the list named listName has no rows. onClearFilters is set while a filter is on. */
 export default function NoInspections({ listName, hasAgencies, syncStatus, onClearFilters }) {
   const navigation = useNavigation();
-  const { isFirstLoad, syncError, refresh } = syncStatus;
 
-  if (isFirstLoad && syncError) {
-    const message = getErrorMessage(syncError);
-    return (
-      <ErrorState title="Couldn’t load your inspections" message={message} onRetry={refresh} />
-    );
-  }
-  if (isFirstLoad) return <SkeletonList label="Loading inspections" />;
+  if (syncStatus.isFirstLoad) return <FirstLoadState noun="inspections" syncStatus={syncStatus} />;
   if (!hasAgencies) {
     return (
       <EmptyState

@@ -7,7 +7,7 @@ import { MAX_MESSAGE_LENGTH } from "../../utils/messages";
 import FieldError from "../Form/FieldError";
 import { useInputStyles } from "../Form/inputStyles";
 import AppText from "../ui/AppText";
-import Button from "../ui/Button";
+import ButtonRow from "../ui/ButtonRow";
 import Footer from "../ui/Footer";
 import IconButton from "../ui/IconButton";
 import DraftPhotoStrip from "./DraftPhotoStrip";
@@ -38,22 +38,16 @@ export default function Composer({ threadId, onSend }) {
       {photos.length > 0 && <DraftPhotoStrip photos={photos} onRemove={composer.removePhoto} />}
       {/* Inline, because iOS cannot present the picker while a modal is being dismissed. */}
       {isChoosingSource && (
-        <View style={styles.sources}>
-          <Button
-            label="Take photo"
-            icon="camera-outline"
-            variant="secondary"
-            onPress={() => handlePick("camera")}
-            style={styles.source}
-          />
-          <Button
-            label="Photo library"
-            icon="images-outline"
-            variant="secondary"
-            onPress={() => handlePick("library")}
-            style={styles.source}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            { label: "Take photo", icon: "camera-outline", onPress: () => handlePick("camera") },
+            {
+              label: "Photo library",
+              icon: "images-outline",
+              onPress: () => handlePick("library"),
+            },
+          ]}
+        />
       )}
       <FieldError message={composer.errorMessage} />
       {characterCount >= COUNTER_THRESHOLD && (
@@ -97,8 +91,6 @@ export default function Composer({ threadId, onSend }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  sources: { flexDirection: "row", gap: spacing.sm },
-  source: { flexGrow: 1, flexShrink: 1 },
   counter: { textAlign: "right" },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
   photoButton: { marginLeft: -spacing.sm, marginRight: -spacing.xs },

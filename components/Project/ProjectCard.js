@@ -6,8 +6,7 @@ import { getNextVisitLabels, getProjectCaption } from "../../utils/projectLabels
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
-import Divider from "../ui/Divider";
-import Icon from "../ui/Icon";
+import CardLinkRow from "../ui/CardLinkRow";
 import TitleRow from "../ui/TitleRow";
 
 /** One project summary. today is its agency's current date; onPress gets the project id. */
@@ -38,15 +37,10 @@ function ProjectCard({ summary, today, onPress }) {
           {caption}
         </AppText>
       </View>
-      <Divider />
-      <View style={styles.visit}>
-        <Icon name={nextVisit.icon} size={16} color={nextVisit.color} />
-        <AppText variant="bodySmall" style={styles.visitText}>
-          {nextVisit.when ? <AppText variant="label">{nextVisit.when}</AppText> : null}
-          {nextVisit.when ? ` · ${nextVisit.what}` : nextVisit.what}
-        </AppText>
-        <Icon name="chevron-forward" size={16} color="textSecondary" />
-      </View>
+      <CardLinkRow icon={nextVisit.icon} iconColor={nextVisit.color}>
+        {nextVisit.when ? <AppText variant="label">{nextVisit.when}</AppText> : null}
+        {nextVisit.when ? ` · ${nextVisit.what}` : nextVisit.what}
+      </CardLinkRow>
     </Card>
   );
 }
@@ -56,6 +50,4 @@ export default memo(ProjectCard);
 const styles = StyleSheet.create({
   card: { gap: SPACING.cardGap },
   identity: { gap: 1 },
-  visit: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  visitText: { flex: 1 },
 });

@@ -12,8 +12,7 @@ import PermitStatusBadge from "../Permit/PermitStatusBadge";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
-import Divider from "../ui/Divider";
-import Icon from "../ui/Icon";
+import CardLinkRow from "../ui/CardLinkRow";
 import TitleRow from "../ui/TitleRow";
 
 function getProgressLabel(permit, inspections) {
@@ -45,7 +44,7 @@ export default function PermitCard({ permit, inspections, agency, now, onPress }
   ];
 
   return (
-    <Card accessibilityLabel={spokenParts.join(", ")} onPress={onPress}>
+    <Card accessibilityLabel={spokenParts.join(", ")} onPress={onPress} style={styles.card}>
       <View style={styles.texts}>
         <TitleRow title={type}>
           <PermitStatusBadge permit={permit} />
@@ -57,20 +56,12 @@ export default function PermitCard({ permit, inspections, agency, now, onPress }
       {warnings.map((warning, index) => (
         <Badge key={index} tone="warning" {...warning} />
       ))}
-      <Divider />
-      <View style={styles.row}>
-        <Icon name="clipboard-outline" size={16} color="primary" />
-        <AppText variant="bodySmall" style={styles.rowText}>
-          {progressLabel}
-        </AppText>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
-      </View>
+      <CardLinkRow icon="clipboard-outline">{progressLabel}</CardLinkRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.cardGap },
   texts: { gap: 2 },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  rowText: { flex: 1 },
 });

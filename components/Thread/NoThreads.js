@@ -1,21 +1,10 @@
-import { getErrorMessage } from "../../utils/errorMessages";
 import EmptyState from "../ui/EmptyState";
-import ErrorState from "../ui/ErrorState";
-import SkeletonList from "../ui/SkeletonList";
+import FirstLoadState from "../ui/FirstLoadState";
 
 /** Why the Messages tab has no thread: loading, a failed first sync, or none started. */
-export default function NoThreads({ syncStatus: { isFirstLoad, syncError, refresh }, canStart }) {
-  if (isFirstLoad) {
-    return syncError ? (
-      <ErrorState
-        title="Couldn’t load your messages"
-        message={getErrorMessage(syncError)}
-        onRetry={refresh}
-      />
-    ) : (
-      <SkeletonList label="Loading messages" />
-    );
-  }
+export default function NoThreads({ syncStatus, canStart }) {
+  if (syncStatus.isFirstLoad) return <FirstLoadState noun="messages" syncStatus={syncStatus} />;
+
   return (
     <EmptyState
       icon="chatbubbles"

@@ -1,37 +1,67 @@
 import { View } from "react-native";
 
-import { DISABLED_STYLE } from "../../styles";
+import { createThemedStyles, DISABLED_STYLE, MAX_BAR_FONT_SCALE } from "../../styles";
 import AppText from "./AppText";
-import { useChipStyles } from "./chipStyles";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-/** Selectable pill. role is "checkbox" in a multiple choice and "radio" in a single one. */
+const MENU_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
+
+/**
+ * Pill that is filled while isSelected. role is "checkbox" in a multiple choice, "radio" in a
+ * single one, and "button" for a filter that opens a sheet.
+ */
 export default function Chip({
   label,
   isSelected = false,
   isDisabled = false,
   role = "checkbox",
   accessibilityLabel = label,
-  onPress,
+  ...touchableProps
 }) {
-  const styles = useChipStyles();
+  const styles = useStyles();
+  const hasMenu = role === "button";
+  const color = isSelected ? "onFill" : "text";
 
   return (
     <Touchable
       role={role}
       aria-label={accessibilityLabel}
-      aria-checked={isSelected}
+      aria-checked={hasMenu ? undefined : isSelected}
       isDisabled={isDisabled}
-      onPress={onPress}
       style={[styles.target, isDisabled && DISABLED_STYLE]}
+      {...touchableProps}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        {isSelected && <Icon name="checkmark" size={16} color="onFill" />}
-        <AppText variant="label" color={isSelected ? "onFill" : "text"} style={styles.label}>
+        {isSelected && !hasMenu && <Icon name="checkmark" size={16} color={color} />}
+        <AppText
+          variant="label"
+          color={color}
+          style={styles.label}
+          {...(hasMenu && MENU_TEXT_PROPS)}
+        >
           {label}
         </AppText>
+        {hasMenu && <Icon name="chevron-down" size={14} color={color} />}
       </View>
     </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  target: { justifyContent: "center", maxWidth: "100%", paddingVertical: spacing.xs },
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    minHeight: 36,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: 18,
+    backgroundColor: colors.card,
+  },
+  selectedPill: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
+  label: { flexShrink: 1 },
+}));

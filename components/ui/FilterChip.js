@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import ListModal from "../Modal/ListModal";
-import FilterPill from "./FilterPill";
+import Chip from "./Chip";
 
 /**
  * Pill that opens a list of options, `{ value, label }`. The first option means no filter; any
@@ -13,11 +13,12 @@ export default function FilterChip({ title, options, value, onChange }) {
 
   return (
     <>
-      <FilterPill
-        title={title}
+      <Chip
+        role="button"
+        accessibilityLabel={`${title}: ${selectedOption.label}`}
         label={selectedOption.label}
-        isActive={selectedOption !== options[0]}
-        isOpen={isOpen}
+        isSelected={selectedOption !== options[0]}
+        aria-expanded={isOpen}
         onPress={() => setIsOpen(true)}
       />
       <ListModal

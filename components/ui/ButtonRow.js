@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../styles";
-import Button from "../ui/Button";
+import Button from "./Button";
 
 /** Wrapping row of outlined buttons. buttons holds the props of each; falsy entries are skipped. */
 export default function ButtonRow({ buttons }) {
