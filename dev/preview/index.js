@@ -2,6 +2,7 @@
  * The app in a browser. Query parameters:
  * - overlay=0 hides the test logins and the fake push menu
  * - map=0 acts as a build without a Maps key
+ * - fontScale=2 acts as a phone with 200% text
  * - now=<ISO instant> starts the app's clock there
  *
  * Scripts reach the running app through window.greentagPreview.
@@ -16,6 +17,7 @@ import DevOverlay from "../overlay/DevOverlay";
 import { signInTestUser } from "../overlay/signInTestUser";
 import testLogins from "../testLogins.json";
 import { createPreviewServices } from "./createPreviewServices";
+import { setFontScale } from "./fakes/fakeFontScale";
 import FakeSystemDialog from "./fakes/FakeSystemDialog";
 
 // Makes the browser's controls look and grow as they do on a phone.
@@ -38,6 +40,7 @@ function startPreview() {
   document.head.append(
     Object.assign(document.createElement("style"), { textContent: CONTROL_CSS }),
   );
+  setFontScale(Number(readOption("fontScale") ?? 1));
   const hasOverlay = readOption("overlay") !== "0";
   const services = createPreviewServices({
     ...readConfig(),

@@ -1,0 +1,45 @@
+const { asSam, fillRequestForm, withExpiredLink, withOffline, withScrollTo } = require("./steps");
+
+const ADDRESS = "91 Harbor View Dr";
+
+/** Returns a scene that fills the form and then runs runSteps. */
+function withFilledForm(runSteps) {
+  return asSam(async (app) => {
+    await fillRequestForm(app);
+    await runSteps(app);
+  });
+}
+
+const openReschedule = asSam((app) =>
+  app.openInspection({ type: "Insulation", status: "scheduled" }, "/reschedule"),
+);
+
+module.exports = {
+  request: asSam(fillRequestForm),
+  "request-blank": asSam((app) => app.openRequestForm(ADDRESS, "Addition")),
+  "request-permit-choice": asSam((app) => app.openProject(ADDRESS, "/request")),
+  "request-permit-sheet": withFilledForm((app) => app.tap(/^Permit:/)),
+  "request-month": withFilledForm((app) => app.tap("More dates")),
+  "request-weekend": withFilledForm((app) => app.tap(/^Sat, Mar 6/, "radio")),
+  "request-duplicate": withFilledForm((app) => app.tap("Insulation", "checkbox")),
+  "request-invalid-fields": withScrollTo(
+    "Notes",
+    withFilledForm(async (app) => {
+      await app.fill("On-site contact", "");
+      await app.fill("Contact phone", "555");
+      await app.fill("Notes", "The lockbox is on the side gate. ".repeat(16));
+    }),
+  ),
+  "request-hold": asSam((app) => app.openRequestForm("1520 N Mesa Blvd")),
+  "request-offline": withOffline(asSam(fillRequestForm)),
+  "request-link-expired": withExpiredLink(asSam((app) => app.openRequestForm(ADDRESS, "Addition"))),
+  "request-reinspection": asSam(async (app) => {
+    await app.openInspection({ type: "Framing", result: "fail" });
+    await app.tap("Request re-inspection");
+  }),
+
+  reschedule: openReschedule,
+  "reschedule-past-cutoff": asSam((app) =>
+    app.openInspection({ type: "Rough plumbing", status: "scheduled" }, "/reschedule"),
+  ),
+};
