@@ -42,6 +42,12 @@ export async function readEntities(connection, collections = COLLECTIONS) {
   return entities;
 }
 
+/** Returns up to `limit` rows of `collection` in insertion order, skipping the first `offset`. */
+export function readEntityBatch(connection, collection, { limit, offset }) {
+  const query = `SELECT data FROM ${collection} ORDER BY rowid LIMIT ? OFFSET ?`;
+  return readJsonRows(connection, query, [limit, offset]);
+}
+
 function readMatchingRows(connection, collection, column, values) {
   return readJsonRows(
     connection,

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import { selectPermitInspections } from "../context/store/selectors/inspections";
 import { selectIsOnline } from "../context/store/selectors/session";
 import { getLocalDate } from "../utils/dates";
-import { compareAttempts } from "../utils/inspectionSchedule";
+import { sortAttempts } from "../utils/inspectionSchedule";
 import {
   getCancelAvailability,
   getRescheduleAvailability,
@@ -40,12 +40,12 @@ export function useInspectionDetail(graph, batchIds = []) {
   const inspections = useSelector((state) => selectPermitInspections(state, permit.id));
 
   const today = getLocalDate(now, agency.timezone);
-  const attempts = inspections
-    .filter(
+  const attempts = sortAttempts(
+    inspections.filter(
       (attempt) =>
         attempt === inspection || (attempt.type === inspection.type && !isDraft(attempt)),
-    )
-    .sort(compareAttempts);
+    ),
+  );
   const attemptIndex = attempts.indexOf(inspection);
   const availability = {
     cancel: getCancelAvailability(inspection, now),

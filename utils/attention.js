@@ -4,7 +4,7 @@ import { getRefusalMessage } from "./errorMessages";
 import { isOverdue } from "./inspectionGroups";
 import { getInspectionDate, getVisitBounds } from "./inspectionSchedule";
 import { isUnsent } from "./inspectionStatus";
-import { getPermitExpiry, isPermitBookable } from "./permitProgress";
+import { EXPIRY_WARNING_DAYS, getPermitExpiry, isPermitBookable } from "./permitProgress";
 
 /**
  * @typedef {object} AttentionItem
@@ -105,9 +105,10 @@ function listOpenVisitItems(summary, now) {
 }
 
 function listExpiryItems({ project, agency, permits, title }, now) {
+  const lastDate = addDays(getLocalDate(now, agency.timezone), EXPIRY_WARNING_DAYS);
   return permits.flatMap((permit) => {
-    const expiry = getPermitExpiry(permit, agency, now);
-    if (!expiry?.thresholdDays) return [];
+    const expiry = permit.estimatedExpiryDate <= lastDate && getPermitExpiry(permit, agency, now);
+    if (!expiry) return [];
     return {
       key: permit.id,
       kind: "expiring",

@@ -3,6 +3,7 @@
  * An `instant` is epoch milliseconds or an ISO 8601 string, a `date` is "YYYY-MM-DD" (dates
  * compare correctly as text), and a `clockTime` is "HH:MM".
  */
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import moment from "moment-timezone";
 
 export const MINUTE_MS = 60_000;
@@ -15,21 +16,25 @@ export function toTimestamp(instant) {
   return typeof instant === "number" ? instant : Date.parse(instant);
 }
 
+// Thousands of rows share a few hundred days, so the costly functions of a day are memoized.
+const formatEpochDay = weakMapMemoize((day) => new Date(day * DAY_MS).toISOString().slice(0, 10));
+const getZone = weakMapMemoize((timezone) => moment.tz.zone(timezone));
+
 function toUtcDate(timestamp) {
-  return new Date(timestamp).toISOString().slice(0, 10);
+  return formatEpochDay(Math.floor(timestamp / DAY_MS));
 }
 
 /** Returns the calendar date of instant in timezone. Builds no moment: lists call it per row. */
 export function getLocalDate(instant, timezone) {
   const timestamp = toTimestamp(instant);
-  return toUtcDate(timestamp - moment.tz.zone(timezone).utcOffset(timestamp) * MINUTE_MS);
+  return toUtcDate(timestamp - getZone(timezone).utcOffset(timestamp) * MINUTE_MS);
 }
 
 /** Returns the epoch milliseconds at which clocks in timezone read clockTime on date. */
-export function getLocalTimestamp(date, clockTime, timezone) {
+export const getLocalTimestamp = weakMapMemoize((date, clockTime, timezone) => {
   const wallClockTimestamp = Date.parse(`${date}T${clockTime}Z`);
-  return wallClockTimestamp + moment.tz.zone(timezone).parse(wallClockTimestamp) * MINUTE_MS;
-}
+  return wallClockTimestamp + getZone(timezone).parse(wallClockTimestamp) * MINUTE_MS;
+});
 
 export function addDays(date, dayCount) {
   return toUtcDate(Date.parse(date) + dayCount * DAY_MS);
@@ -65,9 +70,7 @@ export function listMonthWeeks(month) {
 }
 
 /** Formats date with a moment pattern, such as "ddd" or "MMMM YYYY". */
-export function formatDateAs(date, pattern) {
-  return moment.utc(date).format(pattern);
-}
+export const formatDateAs = weakMapMemoize((date, pattern) => moment.utc(date).format(pattern));
 
 function getYearPattern(date, today) {
   return today && date.slice(0, 4) !== today.slice(0, 4) ? ", YYYY" : "";

@@ -1,5 +1,5 @@
 import { getDayDifference, getLocalDate, toTimestamp } from "./dates";
-import { compareAttempts, getInspectionDate, getVisitBounds } from "./inspectionSchedule";
+import { getInspectionDate, getVisitBounds, sortAttempts } from "./inspectionSchedule";
 import { isOpen, isUnsent } from "./inspectionStatus";
 
 const UPCOMING_DAY_COUNT = 7;
@@ -34,7 +34,7 @@ export function isOverdue(inspection, agency, now) {
  */
 export function groupInspections(inspections, agency, now) {
   const today = getLocalDate(now, agency.timezone);
-  const sortedInspections = [...inspections].sort(compareAttempts);
+  const sortedInspections = sortAttempts(inspections);
   const filterByStatus = (status) =>
     sortedInspections.filter((inspection) => inspection.status === status);
 

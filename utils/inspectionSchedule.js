@@ -63,16 +63,21 @@ export function getArrivalLabel(inspection, agency) {
 
 /** Returns the epoch milliseconds that order attempts: visit, booking, request, then creation. */
 export function getAttemptTimestamp(inspection) {
+  if (inspection.completedAt) return toTimestamp(inspection.completedAt);
   const plannedAt = usesPreferredDate(inspection)
     ? inspection.preferredDate && `${inspection.preferredDate}T23:59Z`
     : inspection.scheduledAt;
-  return toTimestamp(inspection.completedAt ?? plannedAt ?? inspection.createdAt);
+  return toTimestamp(plannedAt ?? inspection.createdAt);
 }
 
-/** Sorts inspections oldest first. */
-export function compareAttempts(first, second) {
-  return (
-    getAttemptTimestamp(first) - getAttemptTimestamp(second) ||
-    toTimestamp(first.createdAt) - toTimestamp(second.createdAt)
-  );
+/** Returns a copy of inspections, oldest attempt first. */
+export function sortAttempts(inspections) {
+  return inspections
+    .map((inspection) => ({ inspection, attemptAt: getAttemptTimestamp(inspection) }))
+    .sort(
+      (first, second) =>
+        first.attemptAt - second.attemptAt ||
+        toTimestamp(first.inspection.createdAt) - toTimestamp(second.inspection.createdAt),
+    )
+    .map(({ inspection }) => inspection);
 }

@@ -1,5 +1,5 @@
 import { toTimestamp } from "./dates";
-import { compareAttempts } from "./inspectionSchedule";
+import { sortAttempts } from "./inspectionSchedule";
 
 const STATUS_DISPLAYS = {
   draft: { label: "Draft", icon: "create", tone: "neutral" },
@@ -114,9 +114,9 @@ export function findOpenRequest(inspections, permitId, type) {
 
 /** Returns the completed inspections that have a result, oldest first. */
 export function listResults(inspections) {
-  return inspections
-    .filter(({ status, result }) => status === "completed" && result !== "none")
-    .sort(compareAttempts);
+  return sortAttempts(
+    inspections.filter(({ status, result }) => status === "completed" && result !== "none"),
+  );
 }
 
 /** Returns, newest first, the last failure of each permit and type that has not passed since. */
@@ -127,5 +127,5 @@ export function getUnresolvedFailures(inspections) {
     if (inspection.result === "fail") failuresByKey.set(key, inspection);
     if (inspection.result === "pass") failuresByKey.delete(key);
   }
-  return [...failuresByKey.values()].sort(compareAttempts).reverse();
+  return sortAttempts([...failuresByKey.values()]).reverse();
 }

@@ -9,6 +9,9 @@ const EXPIRY_THRESHOLDS = [
   { thresholdDays: 30, tone: "primary" },
 ];
 
+/** No warning is given earlier than this many days before the estimated expiry. */
+export const EXPIRY_WARNING_DAYS = EXPIRY_THRESHOLDS.at(-1).thresholdDays;
+
 const PERMIT_STATUS_DISPLAYS = {
   issued: { label: "Issued", icon: "document-text", tone: "primary" },
   active: { label: "Active", icon: "construct", tone: "primary" },

@@ -1,4 +1,4 @@
-import { getInspectionDate, compareAttempts } from "./inspectionSchedule";
+import { getInspectionDate, sortAttempts } from "./inspectionSchedule";
 import {
   getResultDisplay,
   getUnresolvedFailures,
@@ -60,10 +60,10 @@ function getSortRank({ project, isLinkExpired, failures, openVisits }) {
  */
 export function summarizeProject({ project, agency, isLinkExpired, permits, inspections }) {
   const failures = getUnresolvedFailures(inspections);
-  const openVisits = inspections
-    .filter(isOpen)
-    .sort(compareAttempts)
-    .map((inspection) => ({ inspection, date: getInspectionDate(inspection, agency) }));
+  const openVisits = sortAttempts(inspections.filter(isOpen)).map((inspection) => ({
+    inspection,
+    date: getInspectionDate(inspection, agency),
+  }));
   const title = getProjectTitle(project);
   const sortRank = getSortRank({ project, isLinkExpired, failures, openVisits });
 

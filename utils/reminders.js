@@ -21,7 +21,8 @@ function listCutoffReminders({ inspection, project, agency }) {
   return CUTOFF_LEAD_MINUTES.map((leadMinutes) => ({
     id: `cutoff-${leadMinutes}-${id}`,
     title: `${type} request not sent yet`,
-    body: `${getProjectTitle(project)}: open Greentag with signal ${deadlineText} to book ${formatDate(preferredDate)}.`,
+    getBody: () =>
+      `${getProjectTitle(project)}: open Greentag with signal ${deadlineText} to book ${formatDate(preferredDate)}.`,
     fireAt: deadlineAt - (hasCutoff ? 0 : EVENING_LEAD_MS) - leadMinutes * MINUTE_MS,
     inspectionId: id,
   }));
@@ -30,12 +31,12 @@ function listCutoffReminders({ inspection, project, agency }) {
 function createMorningReminder({ inspection, project, agency }) {
   const date = getInspectionDate(inspection, agency);
   const morningAt = getLocalTimestamp(date, MORNING_CLOCK_TIME, agency.timezone);
-  const details = [getProjectTitle(project), getTimeLabel(inspection, agency)];
 
   return {
     id: `morning-${inspection.id}`,
     title: `${inspection.type} inspection today`,
-    body: details.filter(Boolean).join(" · "),
+    getBody: () =>
+      [getProjectTitle(project), getTimeLabel(inspection, agency)].filter(Boolean).join(" · "),
     fireAt: Math.min(morningAt, getVisitBounds(inspection, agency).startAt - HOUR_MS),
     inspectionId: inspection.id,
   };
@@ -51,11 +52,13 @@ function listInspectionReminders(entry) {
 /**
  * Returns the local reminders still to fire, soonest first, as {id, title, body, fireAt,
  * inspectionId} with fireAt in epoch milliseconds. entries are {inspection, project, agency}.
+ * Formatting a time is slow, so only the reminders that are kept get their body.
  */
 export function listReminders(entries, now) {
   return entries
     .flatMap(listInspectionReminders)
     .filter(({ fireAt }) => fireAt > now)
     .sort((first, second) => first.fireAt - second.fireAt)
-    .slice(0, MAX_REMINDER_COUNT);
+    .slice(0, MAX_REMINDER_COUNT)
+    .map(({ getBody, ...reminder }) => ({ ...reminder, body: getBody() }));
 }

@@ -2,7 +2,6 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { ignoreError, waitForDelay } from "../promises";
 import { selectUnreadCount } from "../selectors/messages";
-import { selectProjectGraphs } from "../selectors/projectGraphs";
 import { selectProjectSummaries } from "../selectors/projectSummaries";
 import { selectCurrentUser, selectIsCacheLoaded } from "../selectors/session";
 import { registerNotifications, updateBadge, updateReminders } from "../thunks/notifications";
@@ -15,8 +14,8 @@ const selectBadgeCount = (state) => (selectIsCacheLoaded(state) ? selectUnreadCo
 
 /** Changes whenever the reminders or the order of the projects may change; null until loaded. */
 const selectProjectInputs = createSelector(
-  [selectIsCacheLoaded, selectProjectGraphs, selectCurrentUser],
-  (isCacheLoaded, graphs, user) => (isCacheLoaded ? { graphs, user } : null),
+  [selectIsCacheLoaded, selectProjectSummaries, selectCurrentUser],
+  (isCacheLoaded, summaries, user) => (isCacheLoaded ? { summaries, user } : null),
 );
 
 /** Keeps the badge, the reminders and the cold-start projects current. Returns the stop functions. */
@@ -26,7 +25,7 @@ export function startDeviceUpdates(store, context) {
   async function handleProjectInputs(inputs, signal) {
     await waitForDelay(DEBOUNCE_MS, signal);
     if (inputs !== null && !signal.aborted) {
-      const projectIds = selectProjectSummaries(getState()).map(({ project }) => project.id);
+      const projectIds = inputs.summaries.map(({ project }) => project.id);
       await Promise.all([updateReminders(context), saveFirstProjectIds(context, projectIds)]);
     }
   }

@@ -1,21 +1,26 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { createListEntry } from "../../../utils/inspectionList";
-import { groupBy, memoizeByReference } from "./memoize";
-import { listInspectionGraphs, selectProjectGraphs } from "./projectGraphs";
+import { createStableSelector, groupBy, indexBy, memoizeByReference } from "./memoize";
+import { selectProjectGraphs } from "./projectGraphs";
 
-const getListEntry = memoizeByReference(createListEntry);
+// Not keyed on the graph: that also holds the link, which changes with every poll of the agency.
+const groupProjectEntries = memoizeByReference((project, agency, permits, inspections) => {
+  const permitsById = indexBy(permits);
+  const entries = inspections.map((inspection) =>
+    createListEntry({ inspection, permit: permitsById[inspection.permitId], project, agency }),
+  );
+  return groupBy(entries, "listName");
+});
 
-const groupProjectEntries = memoizeByReference((projectGraph) =>
-  groupBy(
-    listInspectionGraphs(projectGraph).map((graph) => getListEntry(graph)),
-    "listName",
+const selectProjectLists = createStableSelector([selectProjectGraphs], (graphs) =>
+  graphs.map(({ project, agency, permits, inspections }) =>
+    groupProjectEntries(project, agency, permits, inspections),
   ),
 );
 
 /** The unsorted entries of the Inspections tab: `{ upcoming, drafts, completed, cancelled }`. */
-export const selectInspectionLists = createSelector([selectProjectGraphs], (projectGraphs) => {
-  const projectLists = projectGraphs.map((projectGraph) => groupProjectEntries(projectGraph));
+export const selectInspectionLists = createSelector([selectProjectLists], (projectLists) => {
   const mergeLists = (listName) => projectLists.flatMap((lists) => lists[listName] ?? []);
 
   return {

@@ -14,17 +14,20 @@ import { selectPermit, selectProject, selectProjects } from "./projects";
  * @property {import("../../../api/types").Agency} agency
  * @property {import("../../../api/types").AgencyLink | undefined} link
  * @property {import("../../../api/types").Permit[]} permits
- * @property {import("../../../api/types").Inspection[]} inspections Those of all its permits.
+ * @property {import("../../../api/types").Inspection[]} inspections Those of all its permits. The
+ *   array keeps its identity until one of them changes.
  */
 
 const selectPermitsByProjectId = (state) => state.entities.permits.rowsByParentId;
 
-const createGraph = memoizeByReference((project, agency, link, permits, ...inspectionGroups) => ({
+const mergeGroups = memoizeByReference((...inspectionGroups) => inspectionGroups.flat());
+
+const createGraph = memoizeByReference((project, agency, link, permits, inspections) => ({
   project,
   agency,
   link,
   permits,
-  inspections: inspectionGroups.flat(),
+  inspections,
 }));
 
 const selectGraphBuilder = createSelector(
@@ -41,7 +44,7 @@ const selectGraphBuilder = createSelector(
       agenciesById[project.agencyId],
       linksByAgencyId[project.agencyId],
       permits,
-      ...permits.map((permit) => inspectionsByPermitId[permit.id] ?? EMPTY_LIST),
+      mergeGroups(...permits.map((permit) => inspectionsByPermitId[permit.id] ?? EMPTY_LIST)),
     );
   },
 );
@@ -66,19 +69,11 @@ const createInspectionGraph = memoizeByReference((inspection, permit, project, a
   link,
 }));
 
-function joinInspection(inspection, { permits, project, agency, link }) {
-  const permit = permits.find(({ id }) => id === inspection.permitId);
-  return createInspectionGraph(inspection, permit, project, agency, link);
-}
-
-/** Returns `{ inspection, permit, project, agency, link }` for each inspection of a ProjectGraph. */
-export const listInspectionGraphs = memoizeByReference((projectGraph) =>
-  projectGraph.inspections.map((inspection) => joinInspection(inspection, projectGraph)),
-);
-
 /** Returns `{ inspection, permit, project, agency, link }`, or undefined. */
 export function selectInspectionGraph(state, inspectionId) {
   const inspection = selectInspection(state, inspectionId);
   const permit = inspection && selectPermit(state, inspection.permitId);
-  return permit && joinInspection(inspection, selectProjectGraph(state, permit.projectId));
+  if (!permit) return undefined;
+  const { project, agency, link } = selectProjectGraph(state, permit.projectId);
+  return createInspectionGraph(inspection, permit, project, agency, link);
 }

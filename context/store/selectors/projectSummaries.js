@@ -1,20 +1,18 @@
-import { createSelector } from "@reduxjs/toolkit";
-
 import { needsRelink } from "../../../utils/agencyLinkStatus";
 import { compareSummaries, summarizeProject } from "../../../utils/projectSummary";
-import { memoizeByReference } from "./memoize";
+import { createStableSelector, memoizeByReference } from "./memoize";
 import { selectProjectGraphs } from "./projectGraphs";
 
 // Keyed on the link's state, not the link: its lastSyncAt changes with every poll of the agency.
-const getSummary = memoizeByReference((project, agency, permits, isLinkExpired, ...inspections) =>
+const getSummary = memoizeByReference((project, agency, permits, isLinkExpired, inspections) =>
   summarizeProject({ project, agency, permits, isLinkExpired, inspections }),
 );
 
 const getGraphSummary = memoizeByReference(({ project, agency, link, permits, inspections }) =>
-  getSummary(project, agency, permits, Boolean(link && needsRelink(link)), ...inspections),
+  getSummary(project, agency, permits, Boolean(link && needsRelink(link)), inspections),
 );
 
 /** Each project's summary, in list order. A summary keeps its identity until its rows change. */
-export const selectProjectSummaries = createSelector([selectProjectGraphs], (graphs) =>
+export const selectProjectSummaries = createStableSelector([selectProjectGraphs], (graphs) =>
   graphs.map((graph) => getGraphSummary(graph)).sort(compareSummaries),
 );

@@ -1,5 +1,5 @@
 import { COLLECTIONS, PARENT_KEYS } from "../../../api/collections";
-import { cacheLoaded, cachePatched } from "../actions";
+import { cacheOpened, cachePatched } from "../actions";
 import { EMPTY_TABLE, patchTable } from "../entityTable";
 
 const INITIAL_STATE = Object.fromEntries(COLLECTIONS.map((name) => [name, EMPTY_TABLE]));
@@ -18,7 +18,7 @@ function patchTables(tables, { changes = {}, removals = {} }) {
  * because Immer, which createSlice applies, would traverse and freeze thousands of rows.
  */
 export function entitiesReducer(state = INITIAL_STATE, action) {
-  if (cacheLoaded.match(action)) {
+  if (cacheOpened.match(action)) {
     return patchTables(INITIAL_STATE, { changes: action.payload.entities });
   }
   if (cachePatched.match(action)) {

@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { cacheLoaded, cachePatched } from "../actions";
+import { cacheOpened, cachePatched } from "../actions";
 
 /** Removes `removedIds` from `list`, then replaces each of `records` in place or appends it. */
 function patchList(list, records = [], removedIds = []) {
@@ -23,7 +23,7 @@ const localSlice = createSlice({
   reducers: {},
   extraReducers(builder) {
     builder
-      .addCase(cacheLoaded, (state, { payload }) => payload.localRecords)
+      .addCase(cacheOpened, (state, { payload }) => payload.localRecords)
       .addCase(cachePatched, (state, { payload: { changes = {}, removals = {} } }) => {
         for (const [name, list] of Object.entries(state)) {
           patchList(list, changes[name], [...new Set(removals[name])]);

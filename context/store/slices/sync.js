@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-import { cacheLoaded } from "../actions";
+import { cacheOpened } from "../actions";
 
 const syncSlice = createSlice({
   name: "sync",
@@ -12,6 +12,9 @@ const syncSlice = createSlice({
     failureCount: 0,
   },
   reducers: {
+    cacheLoaded(state) {
+      state.isCacheLoaded = true;
+    },
     syncStarted(state) {
       state.isSyncing = true;
     },
@@ -23,12 +26,12 @@ const syncSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    builder.addCase(cacheLoaded, (state, { payload }) => {
-      state.isCacheLoaded = payload.isComplete;
+    builder.addCase(cacheOpened, (state, { payload }) => {
+      state.isCacheLoaded = false;
       state.lastSyncedAt = payload.lastSyncedAt;
     });
   },
 });
 
-export const { syncStarted, syncSucceeded, syncFailed } = syncSlice.actions;
+export const { cacheLoaded, syncStarted, syncSucceeded, syncFailed } = syncSlice.actions;
 export const syncReducer = syncSlice.reducer;

@@ -2,9 +2,8 @@ import { claimPendingNotifications } from "../../../database/notifications";
 import { listReminders } from "../../../utils/reminders";
 import { ensureInstallationId } from "../credentials";
 import { ignoreError } from "../promises";
-import { memoizeByReference } from "../selectors/memoize";
 import { selectUnreadCount } from "../selectors/messages";
-import { listInspectionGraphs, selectProjectGraphs } from "../selectors/projectGraphs";
+import { selectProjectSummaries } from "../selectors/projectSummaries";
 import { selectCurrentUser } from "../selectors/session";
 
 function isCategoryEnabled(state, category) {
@@ -32,17 +31,15 @@ export function updateBadge({ getState, services }) {
   return services.pushGateway.setBadgeCount(selectUnreadCount(getState()));
 }
 
-const listOpenInspectionGraphs = memoizeByReference((projectGraph) =>
-  listInspectionGraphs(projectGraph).filter(
-    ({ inspection }) => !["completed", "cancelled"].includes(inspection.status),
-  ),
-);
+function listReminderEntries({ project, agency, openVisits }) {
+  return openVisits.map(({ inspection }) => ({ inspection, project, agency }));
+}
 
 /** Replaces the scheduled reminders when they differ from those last scheduled. */
 export async function updateReminders({ getState, services, session }) {
   const state = getState();
   const entries = isCategoryEnabled(state, "reminders")
-    ? selectProjectGraphs(state).flatMap(listOpenInspectionGraphs)
+    ? selectProjectSummaries(state).flatMap(listReminderEntries)
     : [];
   const reminders = listReminders(entries, services.clock.now()).map(
     ({ fireAt, inspectionId, ...content }) => ({

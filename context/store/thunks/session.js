@@ -57,7 +57,7 @@ function startSession(credentials, { isFirstTimeUser, user } = {}) {
       await session.close();
       throw error;
     }
-    session.cacheLoad = loadWholeCache({ session, dispatch, services });
+    session.cacheLoad = loadWholeCache({ session, dispatch, getState, services });
     session.cacheLoad.catch(ignoreError);
     runtime.session = session;
     dispatch(sessionStarted({ userId: session.userId, isFirstTimeUser }));

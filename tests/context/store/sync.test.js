@@ -134,6 +134,18 @@ test("one changed inspection leaves the other projects referentially equal", asy
   expect(setup.app.select(selectProjectGraphs)[1]).toBe(otherGraph);
 });
 
+test("a cold start loads every row of a cache that takes several batches", async () => {
+  const services = createFakeServices({ isOnline: false });
+  const projects = Array.from({ length: 250 }, (_, index) => buildProject({ id: `${index}` }));
+  await seedSession(services, buildAccount({ projects }));
+  const store = getStore(services);
+
+  await store.dispatch(restoreSession());
+  await waitForState(store, selectIsDataComplete);
+
+  expect(selectProjectIds(store.getState())).toHaveLength(250);
+});
+
 test("a cold start loads the remembered first projects before the rest", async () => {
   const services = createFakeServices({ isOnline: false });
   const lookups = [{ id: "firstProjectIds", value: ["project-2"] }];
