@@ -85,6 +85,7 @@ export default function LinkAgenciesScreen({ navigation }) {
           <SupportedAgencyCard
             agency={agency}
             isLinking={agency.id === linkingAgencyId}
+            isDisabled={linkingAgencyId !== null}
             errorMessage={agency.id === failedAgencyId ? errorMessage : null}
             onLink={handleLink}
           />

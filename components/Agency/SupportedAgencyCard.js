@@ -7,13 +7,20 @@ import Card from "../ui/Card";
 import IconCircle from "../ui/IconCircle";
 
 /** An agency that can be linked. onLink gets its id. */
-export default function SupportedAgencyCard({ agency, isLinking, errorMessage, onLink }) {
+export default function SupportedAgencyCard({
+  agency,
+  isLinking,
+  isDisabled,
+  errorMessage,
+  onLink,
+}) {
   const { colors } = useTheme();
 
   return (
     <Card
       accessibilityLabel={`Link ${agency.name}, ${agency.jurisdiction}`}
       aria-busy={isLinking}
+      isDisabled={isDisabled}
       onPress={() => onLink(agency.id)}
     >
       <View style={styles.row}>
@@ -27,7 +34,7 @@ export default function SupportedAgencyCard({ agency, isLinking, errorMessage, o
         {isLinking ? (
           <ActivityIndicator color={colors.primary} />
         ) : (
-          <AppText variant="label" color="primary">
+          <AppText variant="label" color={isDisabled ? "textSecondary" : "primary"}>
             {errorMessage ? "Try again" : "Link"}
           </AppText>
         )}

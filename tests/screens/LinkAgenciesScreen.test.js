@@ -89,6 +89,15 @@ test("a linked agency moves to the linked list, as importing", async () => {
   expect(screen.queryByRole("button", { name: /^Link City of Alder/ })).toBeNull();
 });
 
+test("other agencies are disabled until a link has finished", async () => {
+  const { services } = await renderLinkAgencies(NEW_ACCOUNT);
+  services.agencySignIn.open.mockReturnValue(new Promise(() => {}));
+
+  fireEvent.press(await screen.findByRole("button", { name: /^Link City of Alder/ }));
+
+  expect(screen.getByRole("button", { name: /^Link Marlow County/ })).toBeDisabled();
+});
+
 test("a refused agency sign-in shows its error on that agency", async () => {
   const { services } = await renderLinkAgencies(NEW_ACCOUNT);
   services.agencySignIn.open.mockResolvedValue({ error: "access_denied" });
