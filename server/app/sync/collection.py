@@ -1,6 +1,5 @@
 """Describes a kind of entity that phones cache: who sees which row, and in what form."""
 
-from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
@@ -14,6 +13,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Subquery,
     Uuid,
+    bindparam,
     cast,
     false,
     null,
@@ -25,6 +25,7 @@ from app.models.project import PermitAccess
 
 # An expired link keeps its cache and receives no new data.
 IS_LINK_FROZEN = AgencyLink.status != "active"
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 
 
 @dataclass(frozen=True, eq=False)
@@ -33,14 +34,15 @@ class Collection:
     model: type[Any]
     schema: type[Schema]
     # One row for each user and entity that the user may see; see label_viewer_columns.
+    # Tables that only supply a column are outer joins, which PostgreSQL skips if it is not read.
     viewers: Subquery
-    # Takes the viewer's id and selects the schema's fields from model; see label_fields.
-    select_rows: Callable[[UUID], Select[Any]]
+    # The schema's fields of model, as VIEWER_ID sees them; see label_fields.
+    rows: Select[Any]
 
 
 def select_from_access(
     column: SQLColumnExpression[Any],
-    user_id: UUID | SQLColumnExpression[Any],
+    user_id: SQLColumnExpression[Any],
     permit_id: SQLColumnExpression[UUID],
 ) -> ScalarSelect[Any]:
     """Return column of user_id's access to permit_id or of its link; NULL if there is no access.
@@ -51,15 +53,15 @@ def select_from_access(
     """
     return (
         select(column)
-        .join_from(PermitAccess, AgencyLink)
+        .outerjoin_from(PermitAccess, AgencyLink)
         .where(PermitAccess.user_id == user_id, PermitAccess.permit_id == permit_id)
         .correlate_except(PermitAccess, AgencyLink)
         .scalar_subquery()
     )
 
 
-def match_accessible(user_id: UUID, permit_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
-    return select_from_access(PermitAccess.link_id, user_id, permit_id).is_not(None)
+def match_accessible(permit_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return select_from_access(PermitAccess.link_id, VIEWER_ID, permit_id).is_not(None)
 
 
 def label_viewer_columns(

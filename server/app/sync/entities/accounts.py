@@ -82,7 +82,7 @@ USERS = Collection(
     model=User,
     schema=UserSchema,
     viewers=select(*label_viewer_columns(User.id, User.id)).subquery(),
-    select_rows=lambda user_id: select(*label_fields(UserSchema, User)),
+    rows=select(*label_fields(UserSchema, User)),
 )
 
 AGENCIES = Collection(
@@ -90,7 +90,7 @@ AGENCIES = Collection(
     model=Agency,
     schema=AgencySchema,
     viewers=select(*label_viewer_columns(AgencyLink.user_id, AgencyLink.agency_id)).subquery(),
-    select_rows=lambda user_id: select_agencies(),
+    rows=select_agencies(),
 )
 
 AGENCY_LINKS = Collection(
@@ -98,5 +98,5 @@ AGENCY_LINKS = Collection(
     model=AgencyLink,
     schema=AgencyLinkSchema,
     viewers=select(*label_viewer_columns(AgencyLink.user_id, AgencyLink.id)).subquery(),
-    select_rows=lambda user_id: select(*label_fields(AgencyLinkSchema, AgencyLink)),
+    rows=select(*label_fields(AgencyLinkSchema, AgencyLink)),
 )

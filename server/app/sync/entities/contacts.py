@@ -1,7 +1,6 @@
 """A user sees the contacts that are on one of their permits."""
 
 from typing import Any
-from uuid import UUID
 
 from marshmallow import fields
 from sqlalchemy import Select, func, select
@@ -30,12 +29,10 @@ class ContactSchema(CamelCaseSchema):
     permit_ids = fields.List(fields.UUID(), **REQUIRED)
 
 
-def select_contacts(user_id: UUID) -> Select[Any]:
+def select_contacts() -> Select[Any]:
     permit_ids = select(
         func.array_agg(aggregate_order_by(PermitContact.permit_id, PermitContact.permit_id))
-    ).where(
-        PermitContact.contact_id == Contact.id, match_accessible(user_id, PermitContact.permit_id)
-    )
+    ).where(PermitContact.contact_id == Contact.id, match_accessible(PermitContact.permit_id))
     return select(*label_fields(ContactSchema, Contact, permit_ids=permit_ids.scalar_subquery()))
 
 
@@ -49,7 +46,7 @@ CONTACTS = Collection(
     .select_from(PermitContact)
     .join(PermitContact.contact)
     .join(PermitAccess, PermitAccess.permit_id == PermitContact.permit_id)
-    .join(PermitAccess.link)
+    .outerjoin(PermitAccess.link)
     .subquery(),
-    select_rows=select_contacts,
+    rows=select_contacts(),
 )

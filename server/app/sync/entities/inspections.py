@@ -1,10 +1,9 @@
 """A user sees the agency's inspections on their permits, and their own unconfirmed requests."""
 
 from typing import Any
-from uuid import UUID
 
 from marshmallow import fields
-from sqlalchemy import Select, case, select
+from sqlalchemy import Select, case, exists, select
 
 from app.api import CamelCaseSchema
 from app.models.agency import AgencyLink
@@ -18,7 +17,14 @@ from app.models.inspection import (
     TimelineEventName,
 )
 from app.models.project import Permit, PermitAccess
-from app.sync.collection import IS_LINK_FROZEN, Collection, label_fields, label_viewer_columns
+from app.sync.collection import (
+    IS_LINK_FROZEN,
+    VIEWER_ID,
+    Collection,
+    label_fields,
+    label_viewer_columns,
+    select_from_access,
+)
 from app.sync.fields import NULLABLE, REQUIRED, create_enum_field
 
 AUTHOR_ONLY_FIELDS = ("requested_by_user_id", "site_contact_name", "site_contact_phone", "notes")
@@ -73,26 +79,18 @@ class InspectionSchema(CamelCaseSchema):
     updated_at = fields.DateTime(**REQUIRED)
 
 
-def select_inspections(user_id: UUID) -> Select[Any]:
-    is_author = Inspection.requested_by_user_id == user_id
+def select_inspections() -> Select[Any]:
+    is_author = Inspection.requested_by_user_id == VIEWER_ID
     author_only_columns = {
         name: case((is_author, getattr(Inspection, name))) for name in AUTHOR_ONLY_FIELDS
     }
     # Another user's link can keep a shared permit current after the viewer's link has expired.
-    is_newer_than_expiry = (
-        select(PermitAccess)
-        .join(PermitAccess.link)
-        .where(
-            PermitAccess.user_id == user_id,
-            PermitAccess.permit_id == Inspection.permit_id,
-            IS_LINK_FROZEN,
-            IS_CONFIRMED,
-            AgencyLink.expired_at < Inspection.updated_at,
-        )
-        .exists()
-    )
+    expired_at = select_from_access(AgencyLink.expired_at, VIEWER_ID, Inspection.permit_id)
+    is_newer_than_expiry = IS_CONFIRMED & (expired_at < Inspection.updated_at).is_(True)
+    # Evaluated once, which spares most viewers the lookup for each row.
+    has_expired_link = exists().where(AgencyLink.user_id == VIEWER_ID, IS_LINK_FROZEN)
     columns = label_fields(InspectionSchema, Inspection, **author_only_columns)
-    return select(*columns).where(~is_newer_than_expiry)
+    return select(*columns).where(~(has_expired_link & is_newer_than_expiry))
 
 
 INSPECTIONS = Collection(
@@ -105,10 +103,10 @@ INSPECTIONS = Collection(
         )
     )
     .select_from(Inspection)
-    .join(Inspection.permit)
-    .join(PermitAccess, PermitAccess.permit_id == Permit.id)
-    .join(PermitAccess.link)
+    .outerjoin(Inspection.permit)
+    .join(PermitAccess, PermitAccess.permit_id == Inspection.permit_id)
+    .outerjoin(PermitAccess.link)
     .where(IS_CONFIRMED | (Inspection.requested_by_user_id == PermitAccess.user_id))
     .subquery(),
-    select_rows=select_inspections,
+    rows=select_inspections(),
 )

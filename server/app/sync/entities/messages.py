@@ -1,7 +1,6 @@
 """A user sees the messages of the threads that they see."""
 
 from typing import Any
-from uuid import UUID
 
 from marshmallow import fields
 from sqlalchemy import Select, func, select
@@ -32,7 +31,7 @@ class MessageSchema(CamelCaseSchema):
     attachments = fields.List(fields.Nested(AttachmentSchema), **REQUIRED)
 
 
-def select_messages(user_id: UUID) -> Select[Any]:
+def select_messages() -> Select[Any]:
     attachment = func.json_build_object(
         "id", Attachment.id, "width", Attachment.width, "height", Attachment.height
     )
@@ -59,5 +58,5 @@ MESSAGES = Collection(
     )
     .join_from(Message, THREADS.viewers, Message.thread_id == thread_viewers.entity_id)
     .subquery(),
-    select_rows=select_messages,
+    rows=select_messages(),
 )

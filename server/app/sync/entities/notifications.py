@@ -26,5 +26,5 @@ NOTIFICATIONS = Collection(
     model=Notification,
     schema=NotificationSchema,
     viewers=select(*label_viewer_columns(Notification.user_id, Notification.id)).subquery(),
-    select_rows=lambda user_id: select(*label_fields(NotificationSchema, Notification)),
+    rows=select(*label_fields(NotificationSchema, Notification)),
 )

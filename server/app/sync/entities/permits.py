@@ -40,7 +40,7 @@ PERMITS = Collection(
     )
     .select_from(PermitAccess)
     .join(PermitAccess.permit)
-    .join(PermitAccess.link)
+    .outerjoin(PermitAccess.link)
     .subquery(),
-    select_rows=lambda user_id: select(*label_fields(PermitSchema, Permit)),
+    rows=select(*label_fields(PermitSchema, Permit)),
 )

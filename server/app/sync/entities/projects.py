@@ -1,10 +1,9 @@
 """A user sees a project through their own permits in it, and its status derives from those."""
 
 from typing import Any, Literal
-from uuid import UUID
 
 from marshmallow import fields
-from sqlalchemy import Select, case, func, literal, select
+from sqlalchemy import Select, case, func, select
 
 from app.api import CamelCaseSchema
 from app.models.project import (
@@ -16,6 +15,7 @@ from app.models.project import (
 )
 from app.sync.collection import (
     IS_LINK_FROZEN,
+    VIEWER_ID,
     Collection,
     label_fields,
     label_viewer_columns,
@@ -41,7 +41,7 @@ class ProjectSchema(CamelCaseSchema):
     nickname = fields.String(**NULLABLE)
 
 
-def select_projects(user_id: UUID) -> Select[Any]:
+def select_projects() -> Select[Any]:
     is_unfinished = Permit.status.in_(UNFINISHED_PERMIT_STATUSES)
     has_blocking_hold = Permit.holds.contains([{"isBlocking": True}])
     is_held = (Permit.status == "on_hold") | (is_unfinished & has_blocking_hold)
@@ -52,16 +52,16 @@ def select_projects(user_id: UUID) -> Select[Any]:
             (func.bool_or(Permit.status == "finaled"), "finaled"),
             else_="closed",
         )
-    ).where(Permit.project_id == Project.id, match_accessible(user_id, Permit.id))
+    ).where(Permit.project_id == Project.id, match_accessible(Permit.id))
     nickname = select(ProjectNickname.nickname).where(
-        ProjectNickname.project_id == Project.id, ProjectNickname.user_id == user_id
+        ProjectNickname.project_id == Project.id, ProjectNickname.user_id == VIEWER_ID
     )
     return select(
         *label_fields(
             ProjectSchema,
             Project,
             status=status.scalar_subquery(),
-            user_id=literal(user_id),
+            user_id=VIEWER_ID,
             nickname=nickname.scalar_subquery(),
         )
     )
@@ -78,7 +78,7 @@ PROJECTS = Collection(
     )
     .select_from(PermitAccess)
     .join(PermitAccess.permit)
-    .join(PermitAccess.link)
+    .outerjoin(PermitAccess.link)
     .subquery(),
-    select_rows=select_projects,
+    rows=select_projects(),
 )

@@ -1,7 +1,6 @@
 """A participant sees a thread while the other participant is on one of their permits."""
 
 from typing import Any
-from uuid import UUID
 
 from marshmallow import fields
 from sqlalchemy import Select, case, select, true
@@ -59,7 +58,7 @@ def select_thread_viewers() -> Select[Any]:
     )
 
 
-def select_threads(user_id: UUID) -> Select[Any]:
+def select_threads() -> Select[Any]:
     participant_ids = array([Thread.first_contact_id, Thread.second_contact_id])
     return select(*label_fields(ThreadSchema, Thread, participant_ids=participant_ids))
 
@@ -69,5 +68,5 @@ THREADS = Collection(
     model=Thread,
     schema=ThreadSchema,
     viewers=select_thread_viewers().subquery(),
-    select_rows=select_threads,
+    rows=select_threads(),
 )
