@@ -22,6 +22,11 @@ export function loadAvailableDates({ permitId, type }) {
   );
 }
 
+function countDateChanges(inspection) {
+  const events = inspection?.timeline ?? [];
+  return events.filter(({ event }) => ["reschedule_requested", "moved"].includes(event)).length;
+}
+
 /**
  * Sends a change to a booking, which is never queued: it could arrive after the cutoff. Repeating
  * the same `actionId` after an unknown outcome reuses its Idempotency-Key.
@@ -32,11 +37,15 @@ async function changeBooking(context, inspectionId, actionId, sendAction) {
     throw new ApiError("offline", `Inspection ${inspectionId} cannot be changed offline`);
   }
   const openAction = session.openActionKeys.get(inspectionId);
-  const key = openAction?.actionId === actionId ? openAction.key : services.createId();
-  session.openActionKeys.set(inspectionId, { actionId, key });
+  const dateChangeCount = countDateChanges(selectInspection(getState(), inspectionId));
+  // One change may be the open action's own. After a second, a replay would leave that date as is.
+  const isRepeat =
+    openAction?.actionId === actionId && dateChangeCount - openAction.dateChangeCount <= 1;
+  const action = isRepeat ? openAction : { actionId, key: services.createId(), dateChangeCount };
+  session.openActionKeys.set(inspectionId, action);
   try {
     const row = await writeThroughServer(context, "inspections", inspectionId, () =>
-      sendAction(key),
+      sendAction(action.key),
     );
     session.openActionKeys.delete(inspectionId);
     return row;
