@@ -1,23 +1,26 @@
 import { COLLECTIONS, PARENT_KEYS } from "../api/collections";
 import { deleteRows, readJsonRows } from "./jsonRows";
 
-function upsertEntities(connection, collection, rows) {
-  return connection.runAsync(
-    `INSERT OR REPLACE INTO ${collection} (id, parent_id, generation, data)
-     SELECT value ->> 'id', value ->> '${PARENT_KEYS[collection]}',
-            (SELECT generation FROM sync_state), value
-     FROM json_each(?)`,
-    JSON.stringify(rows),
-  );
+/** Serializing a whole sync page at once would block the JavaScript thread noticeably. */
+const ROWS_PER_UPSERT = 1000;
+
+async function upsertEntities(connection, collection, rows = []) {
+  for (let start = 0; start < rows.length; start += ROWS_PER_UPSERT) {
+    await connection.runAsync(
+      `INSERT OR REPLACE INTO ${collection} (id, parent_id, generation, data)
+       SELECT value ->> 'id', value ->> '${PARENT_KEYS[collection]}',
+              (SELECT generation FROM sync_state), value
+       FROM json_each(?)`,
+      JSON.stringify(rows.slice(start, start + ROWS_PER_UPSERT)),
+    );
+  }
 }
 
 /** Deletes the ids in `removals` and upserts the rows in `changes`; both are keyed by collection. */
 export async function writeEntities(connection, { changes = {}, removals = {} }) {
   for (const collection of COLLECTIONS) {
     await deleteRows(connection, collection, removals[collection]);
-    if (changes[collection]?.length > 0) {
-      await upsertEntities(connection, collection, changes[collection]);
-    }
+    await upsertEntities(connection, collection, changes[collection]);
   }
 }
 

@@ -8,6 +8,7 @@ import {
   getTodayByAgencyId,
   listPastRows,
   listUpcomingRows,
+  sortListEntries,
 } from "../utils/inspectionList";
 import { useNow } from "./useNow";
 
@@ -21,29 +22,24 @@ export function useInspectionList({ listName, agencyId, dateRange }) {
   const allLists = useSelector(selectInspectionLists);
   const todayByAgencyId = useMemo(() => getTodayByAgencyId(agencies, now), [agencies, now]);
 
-  const lists = useMemo(() => {
-    const filteredLists = Object.entries(allLists).map(([name, entries]) => [
-      name,
-      filterEntries(entries, { agencyId, dateRange }, todayByAgencyId),
-    ]);
-    return Object.fromEntries(filteredLists);
+  const sortedEntries = useMemo(() => sortListEntries(allLists, listName), [allLists, listName]);
+
+  const rows = useMemo(() => {
+    const entries = filterEntries(sortedEntries, { agencyId, dateRange }, todayByAgencyId);
+    return listName === "upcoming"
+      ? listUpcomingRows(entries, todayByAgencyId, now)
+      : listPastRows(entries, todayByAgencyId);
+  }, [sortedEntries, listName, agencyId, dateRange, todayByAgencyId, now]);
+
+  const counts = useMemo(() => {
+    const countMatches = (entries) =>
+      filterEntries(entries, { agencyId, dateRange }, todayByAgencyId).length;
+    return {
+      upcoming: countMatches(allLists.upcoming),
+      completed: countMatches(allLists.completed),
+      cancelled: countMatches(allLists.cancelled),
+    };
   }, [allLists, agencyId, dateRange, todayByAgencyId]);
 
-  const rows = useMemo(
-    () =>
-      listName === "upcoming"
-        ? listUpcomingRows([...lists.upcoming, ...lists.drafts], todayByAgencyId, now)
-        : listPastRows(lists[listName], todayByAgencyId),
-    [lists, listName, todayByAgencyId, now],
-  );
-
-  return {
-    rows,
-    counts: {
-      upcoming: lists.upcoming.length,
-      completed: lists.completed.length,
-      cancelled: lists.cancelled.length,
-    },
-    todayByAgencyId,
-  };
+  return { rows, counts, todayByAgencyId };
 }

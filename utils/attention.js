@@ -85,7 +85,7 @@ function listOpenVisitItems(summary, now) {
   const { agency } = summary;
   const today = getLocalDate(now, agency.timezone);
 
-  return summary.openVisits.flatMap(({ inspection }) => {
+  return summary.openVisits.flatMap(({ inspection, date }) => {
     if (isUnsent(inspection)) {
       return createInspectionItem(summary, inspection, {
         kind: "unsent",
@@ -94,7 +94,7 @@ function listOpenVisitItems(summary, now) {
         action: inspection.isQueued ? "send" : "open",
       });
     }
-    if (!isOverdue(inspection, agency, now)) return [];
+    if (date > today || !isOverdue(inspection, agency, now)) return [];
     return createInspectionItem(summary, inspection, {
       kind: "overdue",
       title: `No result for ${inspection.type}`,

@@ -25,6 +25,7 @@ export const DATE_PRESETS = [
 /** Returns a list row with the values that sorting and filtering need, computed once. */
 export function createListEntry({ inspection, permit, project, agency }) {
   const visitBounds = isOpen(inspection) ? getVisitBounds(inspection, agency) : null;
+  const date = getInspectionDate(inspection, agency);
   return {
     key: inspection.id,
     listName: isOpen(inspection) ? "upcoming" : inspection.status,
@@ -32,7 +33,8 @@ export function createListEntry({ inspection, permit, project, agency }) {
     permit,
     project,
     agency,
-    date: getInspectionDate(inspection, agency),
+    date,
+    month: date?.slice(0, 7) ?? "undated",
     sortTimestamp: visitBounds?.startAt ?? getAttemptTimestamp(inspection),
     overdueTimestamp: getOverdueTimestamp(inspection, agency),
   };
@@ -77,10 +79,13 @@ function createHeaderRow(title) {
   return { key: `header:${title}`, title };
 }
 
-function sortEntries(entries, direction) {
-  return [...entries].sort(
-    (first, second) => direction * (first.sortTimestamp - second.sortTimestamp),
-  );
+/** Returns the entries of listName in display order. Upcoming includes the drafts. */
+export function sortListEntries(lists, listName) {
+  return listName === "upcoming"
+    ? [...lists.upcoming, ...lists.drafts].sort(
+        (first, second) => first.sortTimestamp - second.sortTimestamp,
+      )
+    : [...lists[listName]].sort((first, second) => second.sortTimestamp - first.sortTimestamp);
 }
 
 function getUpcomingSection({ inspection, date, overdueTimestamp }, today, now) {
@@ -93,33 +98,31 @@ function getUpcomingSection({ inspection, date, overdueTimestamp }, today, now) 
   return ["today", "tomorrow"][daysAhead] ?? "later";
 }
 
-/** Returns the Map of entries by getSection(entry), each list in the order of entries. */
+/** Returns the lists of entries by getSection(entry), each in the order of entries. */
 function groupBySection(entries, getSection) {
-  const entriesBySection = new Map();
+  const entriesBySection = {};
   for (const entry of entries) {
-    const section = getSection(entry);
-    if (!entriesBySection.has(section)) entriesBySection.set(section, []);
-    entriesBySection.get(section).push(entry);
+    (entriesBySection[getSection(entry)] ??= []).push(entry);
   }
   return entriesBySection;
 }
 
-/** Returns header rows ({key, title}) and entries, soonest first, for open inspections and drafts. */
+/** Returns header rows ({key, title}) and entries, for sorted open inspections and drafts. */
 export function listUpcomingRows(entries, todayByAgencyId, now) {
-  const entriesBySection = groupBySection(sortEntries(entries, 1), (entry) =>
+  const entriesBySection = groupBySection(entries, (entry) =>
     getUpcomingSection(entry, todayByAgencyId[entry.agency.id], now),
   );
   return Object.entries(SECTION_TITLES)
-    .filter(([section]) => entriesBySection.has(section))
-    .flatMap(([section, title]) => [createHeaderRow(title), ...entriesBySection.get(section)]);
+    .filter(([section]) => section in entriesBySection)
+    .flatMap(([section, title]) => [createHeaderRow(title), ...entriesBySection[section]]);
 }
 
-/** Returns header rows and entries, newest first: today's, then those of each month. */
+/** Returns header rows and entries, for sorted past inspections: today's, then those of each month. */
 export function listPastRows(entries, todayByAgencyId) {
-  const entriesBySection = groupBySection(sortEntries(entries, -1), ({ date, agency }) =>
-    date === todayByAgencyId[agency.id] ? "today" : (date?.slice(0, 7) ?? "undated"),
+  const entriesBySection = groupBySection(entries, ({ date, month, agency }) =>
+    date === todayByAgencyId[agency.id] ? "today" : month,
   );
-  return [...entriesBySection].flatMap(([section, sectionEntries]) => [
+  return Object.entries(entriesBySection).flatMap(([section, sectionEntries]) => [
     createHeaderRow(SECTION_TITLES[section] ?? formatDateAs(section, "MMMM YYYY")),
     ...sectionEntries,
   ]);
