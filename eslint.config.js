@@ -49,5 +49,5 @@ module.exports = defineConfig([
     },
   },
   { files: ["*.config.js", "dev/**", "tests/**"], languageOptions: { globals: globals.node } },
-  { files: ["tests/**"], languageOptions: { globals: globals.jest } },
+  { files: ["tests/**", "dev/bench/app/**"], languageOptions: { globals: globals.jest } },
 ]);
