@@ -50,10 +50,11 @@ def record_access_changes(project_ids: Iterable[UUID]) -> None:
 
 def has_synced_change(instance: Any) -> bool:
     state = inspect(instance)
+    unassigned_names = state.unmodified
     return any(
         state.attrs[name].history.has_changes()
         for name, column in state.mapper.columns.items()
-        if not column.info.get("is_server_only")
+        if name not in unassigned_names and not column.info.get("is_server_only")
     )
 
 
