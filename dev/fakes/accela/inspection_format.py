@@ -106,6 +106,7 @@ def serialize_inspection(record: Record, inspection: Inspection) -> Json:
         "contact": inspection.contact,
         "resultComment": inspection.result_comment,
         "commentDisplay": "Y" if inspection.is_comment_public else "N",
+        "commentPublicVisible": [inspection.comment_audience],
         "publicVisible": "Y",
         "address": {},
     }

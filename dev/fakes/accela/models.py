@@ -63,6 +63,7 @@ class Inspection(CamelCaseModel):
     contact: dict[str, Any] | None = None
     result_comment: str | None = None
     is_comment_public: bool = True
+    comment_audience: str = "All"
     failed_items: list[str] = Field(default_factory=list)
     status_text: str | None = None
     result_type: str | None = None

@@ -23,6 +23,7 @@ class InspectionChange(CamelCaseModel):
     inspector_id: str | None = None
     comment: str | None = None
     is_comment_public: bool = True
+    comment_audience: str = "All"
     failed_items: list[str] = Field(default_factory=list)
     # These replace the agency's vocabulary. An empty result_type omits the key.
     status_text: str | None = None

@@ -37,6 +37,7 @@ def change_inspection(record: Record, inspection: Inspection, change: Inspection
     inspection.arrival_times = change.arrival_times
     inspection.result_comment = change.comment
     inspection.is_comment_public = change.is_comment_public
+    inspection.comment_audience = change.comment_audience
     inspection.failed_items = change.failed_items
     inspection.status_text = change.status_text
     inspection.result_type = change.result_type

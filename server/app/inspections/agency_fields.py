@@ -7,6 +7,11 @@ from app.inspections.date_rules import get_window_opening
 from app.models.agency import Agency
 from app.models.inspection import Inspection, InspectionStatus
 
+# All of a permit's users share one row, and the agency does not say which role each of them has.
+RESTRICTED_COMMENT_NOTICE = (
+    "The agency limits who can read this comment. Look for it on their permit website."
+)
+
 
 def get_status(item: AgencyInspection) -> InspectionStatus:
     match item.status:
@@ -56,8 +61,10 @@ def copy_schedule(inspection: Inspection, item: AgencyInspection, agency: Agency
 def copy_outcome(inspection: Inspection, item: AgencyInspection, agency: Agency) -> None:
     is_completed, is_cancelled = inspection.status == "completed", inspection.status == "cancelled"
     inspection.result = item.result
-    inspection.result_comments = None if is_cancelled else item.result_comment
-    inspection.cancellation_reason = item.result_comment if is_cancelled else None
+    is_restricted = item.is_result_comment_restricted
+    comment = RESTRICTED_COMMENT_NOTICE if is_restricted else item.result_comment
+    inspection.result_comments = None if is_cancelled else comment
+    inspection.cancellation_reason = comment if is_cancelled else None
     inspection.has_completed_time = is_completed and item.completed_at is not None
     inspection.completed_at = (
         get_instant(inspection, item.completed_date, item.completed_at, agency)

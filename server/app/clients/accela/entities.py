@@ -168,6 +168,8 @@ class AgencyInspection:
     inspector_external_id: str | None = None
     inspector_name: str | None = None
     result_comment: str | None = None
+    # The agency has a result comment that not every user of the record may read.
+    is_result_comment_restricted: bool = False
     request_comment: str | None = None
 
 

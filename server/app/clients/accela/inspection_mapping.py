@@ -23,6 +23,9 @@ from app.clients.accela.values import (
     require_text,
 )
 
+# The values of commentPublicVisible that include every user of a record.
+UNRESTRICTED_AUDIENCES = ("all", "all aca users")
+
 
 def map_inspection(inspection: JsonObject, tenant: Tenant) -> AgencyInspection:
     """Raise ValueError if the inspection has no id or type."""
@@ -39,6 +42,8 @@ def map_inspection(inspection: JsonObject, tenant: Tenant) -> AgencyInspection:
     is_comment_public = all(
         get_flag(inspection.get(key), default=True) for key in ("commentDisplay", "publicVisible")
     )
+    comment = get_text(inspection.get("resultComment")) if is_comment_public else None
+    is_comment_restricted = comment is not None and has_restricted_audience(inspection)
     return AgencyInspection(
         external_id=require_text(inspection, "id"),
         type_name=require_text(inspection, "type"),
@@ -57,9 +62,17 @@ def map_inspection(inspection: JsonObject, tenant: Tenant) -> AgencyInspection:
         submitted_at=get_instant(parse_date(inspection.get("submitDate")), "submit"),
         inspector_external_id=get_text(inspection.get("inspectorId")),
         inspector_name=get_text(inspection.get("inspectorFullName")),
-        result_comment=get_text(inspection.get("resultComment")) if is_comment_public else None,
+        result_comment=None if is_comment_restricted else comment,
+        is_result_comment_restricted=is_comment_restricted,
         request_comment=get_text(inspection.get("requestComment")),
     )
+
+
+def has_restricted_audience(inspection: JsonObject) -> bool:
+    """Whether only some roles, such as "Record Creator Only", may read the result comment."""
+    value = inspection.get("commentPublicVisible")
+    audiences = list(filter(None, map(get_text, value if isinstance(value, list) else [value])))
+    return bool(audiences) and not any(name.lower() in UNRESTRICTED_AUDIENCES for name in audiences)
 
 
 def map_inspection_type(raw_type: JsonObject) -> InspectionType:

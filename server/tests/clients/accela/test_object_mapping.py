@@ -53,6 +53,27 @@ def test_result_comment_that_is_not_public_is_dropped(tenant):
     assert map_inspection(raw, tenant).result_comment is None
 
 
+@pytest.mark.parametrize(
+    ("audiences", "is_restricted"),
+    [
+        (None, False),
+        ([], False),
+        (["All"], False),
+        (["Record Creator Only", "All ACA Users"], False),
+        (["Record Creator Only"], True),
+        (["Record Creator and Licensed Professional"], True),
+        ("Record Creator Only", True),
+    ],
+)
+def test_result_comment_for_some_roles_is_dropped(tenant, audiences, is_restricted):
+    raw = {**INSPECTION, "resultComment": "Fees owed", "commentPublicVisible": audiences}
+
+    inspection = map_inspection(raw, tenant)
+
+    assert inspection.result_comment == (None if is_restricted else "Fees owed")
+    assert inspection.is_result_comment_restricted == is_restricted
+
+
 def test_type_permissions_and_restrictions():
     inspection_type = map_inspection_type(
         {
