@@ -21,7 +21,7 @@ from app.inspections.change_rules import get_change_error_code
 from app.inspections.transitions import append_event, mark_cancelled, mark_requested
 from app.models.agency_write import AgencyWrite
 from app.models.inspection import Inspection, PendingAction
-from app.notifications.service import notify_change_refused
+from app.notifications.service import notify_booking_changed, notify_change_refused
 from app.polling.schedule import request_poll
 
 
@@ -98,6 +98,7 @@ class RescheduleHandler(ChangeHandler[AgencyInspection]):
         subject.window = write.payload["window"]
         mark_requested(subject, result)
         append_event(subject, "reschedule_requested")
+        notify_booking_changed(subject, write.user_id, self.action)
         request_poll(write.permit, CONFIRMATION_POLL_DELAY_SECONDS)
 
 
@@ -130,3 +131,4 @@ class CancelHandler(ChangeHandler[str]):
         subject.pending_action = None
         mark_cancelled(subject)
         append_event(subject, "cancelled")
+        notify_booking_changed(subject, write.user_id, self.action)

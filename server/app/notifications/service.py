@@ -13,6 +13,7 @@ from app.models.inspection import Inspection, PendingAction
 from app.models.message import Message
 from app.models.notification import Notification, NotificationCategory, NotificationKind
 from app.models.project import Permit, Project, ProjectNickname
+from app.models.user import User
 from app.notifications import wording
 from app.notifications.tasks import send_user_mails
 from app.notifications.viewers import list_active_viewer_ids
@@ -41,6 +42,21 @@ def notify_inspection_event(inspection: Inspection, kind: NotificationKind) -> N
         inspection.permit.project,
         inspection.permit,
         kind=kind,
+        inspection_id=inspection.id,
+    )
+
+
+def notify_booking_changed(
+    inspection: Inspection, author_id: UUID | None, action: PendingAction
+) -> None:
+    """Tell the permit's other users of a reschedule or cancellation that the agency accepted."""
+    author = db.session.get(User, author_id) if author_id else None
+    notify_about_job(
+        list_active_viewer_ids(INSPECTIONS, inspection.id) - {author_id},
+        wording.describe_booking_change(inspection, action, author),
+        inspection.permit.project,
+        inspection.permit,
+        kind="cancelled" if action == "cancel" else "moved",
         inspection_id=inspection.id,
     )
 

@@ -7,6 +7,7 @@ from app.models.inspection import Inspection, InspectionResult
 from app.models.message import Message
 from app.models.notification import NotificationKind, NotificationTone
 from app.models.project import Permit, Project
+from app.models.user import User
 
 MAX_EXCERPT_LENGTH = 300
 SEPARATOR = " · "
@@ -18,6 +19,7 @@ RESULT_HEADINGS: dict[InspectionResult, tuple[str, NotificationTone]] = {
     "none": ("Completed", "primary"),
 }
 NO_REASON = "The agency gave no reason."
+UNCONFIRMED_DATE = "The agency hasn’t confirmed a date."
 REFUSAL_EXPLANATIONS = {
     "date_too_soon": "The date was too close by the time the request could be sent.",
     "date_cutoff_passed": "The booking cutoff passed before the request could be sent.",
@@ -88,14 +90,18 @@ def format_booking_time(inspection: Inspection) -> str | None:
     return f"{format_date(start)} at {format_time(start)}"
 
 
+def format_subject(inspection: Inspection) -> str:
+    booking_time = format_booking_time(inspection)
+    return f"{inspection.type} on {booking_time}" if booking_time else inspection.type
+
+
 def describe_inspection_event(inspection: Inspection, kind: NotificationKind) -> Wording:
     if kind == "result":
         return describe_result(inspection)
     if kind in ("scheduled", "moved"):
         return describe_booking(inspection, is_moved=kind == "moved")
 
-    booking_time = format_booking_time(inspection)
-    subject = f"{inspection.type} on {booking_time}" if booking_time else inspection.type
+    subject = format_subject(inspection)
     if kind == "cancelled":
         is_declined = any(entry["event"] == "declined" for entry in inspection.timeline[-1:])
         heading = f"{'Declined' if is_declined else 'Cancelled'}: {subject}"
@@ -109,7 +115,7 @@ def describe_booking(inspection: Inspection, is_moved: bool) -> Wording:
     booking_time = format_booking_time(inspection)
     if inspection.scheduled_at is None:
         request = f"Requested for {booking_time}. " if booking_time else ""
-        return Wording(heading, f"{request}The agency hasn’t confirmed a date.", "warning")
+        return Wording(heading, f"{request}{UNCONFIRMED_DATE}", "warning")
     inspector = f" with {inspection.inspector_name}" if inspection.inspector_name else ""
     return Wording(heading, f"{'Now' if is_moved else 'On'} {booking_time}{inspector}.")
 
@@ -126,6 +132,17 @@ def describe_result(inspection: Inspection) -> Wording:
     if inspection.result_comments:
         lines.append(truncate_text(inspection.result_comments))
     return Wording(f"{label}: {inspection.type}", " ".join(lines), tone)
+
+
+def describe_booking_change(inspection: Inspection, action: str, author: User | None) -> Wording:
+    """author is None if their account was deleted while the change was being delivered."""
+    name = author.display_name if author else "Another contractor"
+    if action == "cancel":
+        heading, detail = f"Cancelled: {format_subject(inspection)}", f"{name} cancelled it."
+    else:
+        heading = f"Moved: {inspection.type}"
+        detail = f"{name} asked for {format_booking_time(inspection)}. {UNCONFIRMED_DATE}"
+    return Wording(heading, detail, "warning")
 
 
 def describe_change_refusal(inspection: Inspection, action: str, reason: str | None) -> Wording:
