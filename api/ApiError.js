@@ -6,15 +6,17 @@ export class ApiError extends Error {
   /**
    * @param {string} code The server's error code, or a local one such as `offline` or `timeout`.
    * @param {string} message
-   * @param {{ fields?: Record<string, string>, status?: number }} [details] `fields` maps a field
-   *   name to an error code; `status` is the HTTP status, when there was a response.
+   * @param {{ fields?: Record<string, string>, status?: number, retryAfterMs?: number }} [details]
+   *   `fields` maps a field name to an error code; `status` is the HTTP status, when there was a
+   *   response; `retryAfterMs` is the minimum delay before a retry.
    */
-  constructor(code, message, { fields, status } = {}) {
+  constructor(code, message, { fields, status, retryAfterMs = 0 } = {}) {
     super(message);
     this.name = "ApiError";
     this.code = code;
     this.fields = fields ?? {};
     this.status = status ?? null;
+    this.retryAfterMs = retryAfterMs;
   }
 }
 

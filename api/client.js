@@ -6,19 +6,28 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 const FALLBACK_CODES = { 401: "unauthorized", 413: "payload_too_large", 429: "rate_limited" };
 
+/** Bounds how long one Retry-After header, which may be a proxy's, can hold back the outbox. */
+const MAX_RETRY_AFTER_MS = 300_000;
+
+function getRetryAfterMs(headers) {
+  return Math.min(Number(headers["retry-after"]) * 1000 || 0, MAX_RETRY_AFTER_MS);
+}
+
 function toApiError({ response, code, message }) {
   if (!response) {
     const isTimeout = code === "ECONNABORTED" || code === "ETIMEDOUT";
     return new ApiError(isTimeout ? "timeout" : "offline", message);
   }
-  const { status, data } = response;
+  const { status, data, headers } = response;
+  const retryAfterMs = getRetryAfterMs(headers);
   if (data?.error?.code) {
-    return new ApiError(data.error.code, data.error.message, { fields: data.error.fields, status });
+    const details = { fields: data.error.fields, status, retryAfterMs };
+    return new ApiError(data.error.code, data.error.message, details);
   }
   // A proxy answered. Only these statuses tell anything about the request itself.
   return status in FALLBACK_CODES
-    ? new ApiError(FALLBACK_CODES[status], message, { status })
-    : new ApiError("server_error", message);
+    ? new ApiError(FALLBACK_CODES[status], message, { status, retryAfterMs })
+    : new ApiError("server_error", message, { retryAfterMs });
 }
 
 /** A captive portal answers any request with 200 and its own page. */

@@ -17,7 +17,7 @@ from app.errors import register_error_handlers
 from app.extensions import compress, db, mail, migrate, socketio
 from app.locks import LOCK_BIND_KEY
 from app.logs import init_logging
-from app.rate_limits import limiter
+from app.rate_limits import add_retry_after_header, limiter
 from app.registry import BLUEPRINTS, COMMAND_GROUPS
 
 REDIS_TIMEOUT_SECONDS = 1
@@ -79,6 +79,7 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
         RATELIMIT_KEY_PREFIX=settings.redis_key_prefix,
     )
     limiter.init_app(app)
+    app.after_request(add_retry_after_header)
 
 
 def init_mail(app: Flask, settings: Settings) -> None:
@@ -122,7 +123,7 @@ def init_http_layer(app: Flask, settings: Settings) -> None:
     compress.init_app(app)
     app.after_request(add_security_headers)
     if settings.cors_origins:
-        CORS(app, origins=settings.cors_origins, max_age=3600)
+        CORS(app, origins=settings.cors_origins, expose_headers=["Retry-After"], max_age=3600)
     if proxy_count := settings.trusted_proxy_count:
         proxy_fix = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
         app.wsgi_app = proxy_fix  # type: ignore[method-assign]

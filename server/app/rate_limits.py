@@ -1,5 +1,8 @@
 """Request rate limits, counted in Redis, or in the process's memory while Redis is down."""
 
+import time
+
+from flask import Response
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from flask_login import current_user
@@ -16,3 +19,12 @@ limiter = Limiter(
     application_limits=[lambda: get_settings().user_rate_limit],
     in_memory_fallback_enabled=True,
 )
+
+
+def add_retry_after_header(response: Response) -> Response:
+    """Flask-Limiter's own headers would cost a Redis call on every response, not only on a 429."""
+    limit = limiter.current_limit if response.status_code == 429 else None
+    if limit and limit.breached:
+        # The limiter's windows follow the system time, not the application's clock.
+        response.headers["Retry-After"] = str(max(1, limit.reset_at - int(time.time())))
+    return response

@@ -14,12 +14,12 @@ const OUTAGE_INTERVAL_MS = 15_000;
 
 /** Returns the delay until the next timed sync, or null while none is due. */
 function selectSyncDelayMs(state) {
-  const { isSyncing, failureCount } = state.sync;
+  const { isSyncing, failureCount, retryAfterMs } = state.sync;
   if (isSyncing || !state.network.isConnected) {
     return null;
   }
   if (failureCount > 0) {
-    return RETRY_DELAYS_MS[failureCount - 1] ?? OUTAGE_INTERVAL_MS;
+    return Math.max(RETRY_DELAYS_MS[failureCount - 1] ?? OUTAGE_INTERVAL_MS, retryAfterMs);
   }
   if (!state.network.isServerReachable) {
     // One request got no response. A sync tells whether the whole connection is dead.

@@ -55,7 +55,8 @@ async function sendQueue(context, queueKey) {
       if (error === null || !(await isCountedFailure(context, error))) {
         retryCount = 0;
       } else if (retryCount < RETRY_DELAYS_MS.length) {
-        await waitForDelay(RETRY_DELAYS_MS[retryCount], session.signal);
+        const delayMs = Math.max(RETRY_DELAYS_MS[retryCount], error.retryAfterMs ?? 0);
+        await waitForDelay(delayMs, session.signal);
         retryCount += 1;
       } else {
         await updateItem(session, item.id, { status: "stalled", errorCode: error.code ?? null });

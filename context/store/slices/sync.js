@@ -10,6 +10,7 @@ const syncSlice = createSlice({
     lastSyncedAt: null,
     errorCode: null,
     failureCount: 0,
+    retryAfterMs: 0,
   },
   reducers: {
     cacheLoaded(state) {
@@ -21,8 +22,9 @@ const syncSlice = createSlice({
     syncSucceeded(state, { payload: lastSyncedAt }) {
       Object.assign(state, { isSyncing: false, lastSyncedAt, errorCode: null, failureCount: 0 });
     },
-    syncFailed(state, { payload: errorCode }) {
-      Object.assign(state, { isSyncing: false, errorCode, failureCount: state.failureCount + 1 });
+    syncFailed(state, { payload: { errorCode, retryAfterMs = 0 } }) {
+      const failureCount = state.failureCount + 1;
+      Object.assign(state, { isSyncing: false, errorCode, failureCount, retryAfterMs });
     },
   },
   extraReducers(builder) {

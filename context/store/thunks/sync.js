@@ -43,7 +43,9 @@ async function syncAllPages(context) {
       isComplete = await syncNextPage(context);
     }
   } catch (error) {
-    dispatchIfOpen(syncFailed(error.code ?? "unknown"));
+    dispatchIfOpen(
+      syncFailed({ errorCode: error.code ?? "unknown", retryAfterMs: error.retryAfterMs }),
+    );
     throw error;
   }
   await displayPendingNotifications(context);

@@ -104,4 +104,5 @@ def test_rate_limit_counts_each_user_separately(send_request):
 
     assert [response.status_code for response in responses] == [200] * REQUESTS_PER_HOUR + [429]
     assert responses[-1].json()["error"]["code"] == "rate_limited"
+    assert 1 <= int(responses[-1].headers["Retry-After"]) <= 3601
     assert send_request("GET", "/agencies", sender=create_user()).status_code == 200

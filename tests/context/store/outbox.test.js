@@ -5,6 +5,7 @@ import { selectOutboxItems } from "../../../context/store/selectors/outbox";
 import { selectIsOnline } from "../../../context/store/selectors/session";
 import { submitInspectionRequests } from "../../../context/store/thunks/inspectionRequests";
 import { cancelInspection, rescheduleInspection } from "../../../context/store/thunks/inspections";
+import { syncChanges } from "../../../context/store/thunks/sync";
 import { buildInspection, buildPermit } from "../../support/entities";
 import { createErrorResponse, createSyncResponse, DROP_CONNECTION } from "../../support/fakeServer";
 import { holdTimers, waitUntil } from "../../support/heldTimers";
@@ -31,6 +32,36 @@ test("a request is retried after 2, 4 and 8 seconds, then stays pending", async 
 
   expect(server.getRequests(ROUTE)).toHaveLength(4);
   expect(app.select(selectInspection, id).syncState).toBe("pending");
+});
+
+describe("after a 429 with Retry-After: 37", () => {
+  const limitRequest = () => ({
+    ...createErrorResponse(429, "rate_limited"),
+    headers: { "Retry-After": "37" },
+  });
+
+  test("a request is retried after 37 seconds", async () => {
+    const timers = holdTimers([...RETRY_DELAYS_MS, 37_000]);
+    const { app, server } = await startSignedInApp({ handlers: { [ROUTE]: limitRequest } });
+    await app.dispatch(submitInspectionRequests([REQUEST]));
+    await waitUntil(() => timers.getPendingDelays().length > 0);
+    expect(timers.getPendingDelays()).toEqual([37_000]);
+
+    server.handlers[ROUTE] = acceptRequest;
+    await timers.fire(37_000);
+
+    await app.waitFor(selectIsOutboxEmpty);
+  });
+
+  test("a sync is retried after 37 seconds", async () => {
+    const timers = holdTimers([...RETRY_DELAYS_MS, 37_000]);
+    const { app, server } = await startSignedInApp();
+    server.handlers["GET /sync"] = limitRequest;
+
+    await expect(app.dispatch(syncChanges())).rejects.toMatchObject({ code: "rate_limited" });
+
+    expect(timers.getPendingDelays()).toEqual([37_000]);
+  });
 });
 
 test("a stalled request is sent when the app returns to the foreground", async () => {
@@ -114,3 +145,27 @@ test("a cancel that is repeated after an unknown outcome keeps its key", async (
   expect(keys[1]).toBe(keys[0]);
   expect(app.select(selectInspection, "inspection-1").status).toBe("cancelled");
 });
+
+test.each([
+  { events: ["reschedule_requested", "scheduled"], expectedKeyCount: 1 },
+  { events: ["reschedule_requested", "scheduled", "moved"], expectedKeyCount: 2 },
+])(
+  "a reschedule that is repeated after an unknown outcome and $events uses $expectedKeyCount keys",
+  async ({ events, expectedKeyCount }) => {
+    const route = "POST /inspections/inspection-1/reschedule";
+    const reschedule = rescheduleInspection({ inspectionId: "inspection-1", window: "pm" });
+    const { app, server } = await startSignedInApp({
+      account: { inspections: [buildInspection({ timeline: [] })] },
+      handlers: { [route]: failRequest },
+    });
+    await expect(app.dispatch(reschedule)).rejects.toThrow();
+    const inspections = [buildInspection({ timeline: events.map((event) => ({ event })) })];
+    server.handlers["GET /sync"] = () => createSyncResponse({ changes: { inspections } });
+    await app.dispatch(syncChanges());
+
+    await expect(app.dispatch(reschedule)).rejects.toThrow();
+
+    const keys = server.getRequests(route).map(({ headers }) => headers["idempotency-key"]);
+    expect(new Set(keys).size).toBe(expectedKeyCount);
+  },
+);
