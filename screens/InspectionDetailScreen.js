@@ -10,6 +10,7 @@ import InspectionShortcuts from "../components/Inspection/InspectionShortcuts";
 import StatusCard from "../components/Inspection/StatusCard";
 import TimelineCard from "../components/Inspection/TimelineCard";
 import DetailHeader from "../components/ui/DetailHeader";
+import EditRefusalBanner from "../components/ui/EditRefusalBanner";
 import IconButton from "../components/ui/IconButton";
 import MissingRecord from "../components/ui/MissingRecord";
 import OfflineBanner from "../components/ui/OfflineBanner";
@@ -61,6 +62,7 @@ function InspectionDetail({ graph, batchIds, navigation }) {
         action={shareButton}
       />
       <OfflineBanner />
+      <EditRefusalBanner entityId={inspection.id} />
     </>
   );
   const footer = (detail.mainAction || actions.feedback) && (

@@ -10,6 +10,7 @@ import ProjectFooter from "../components/ProjectDetail/ProjectFooter";
 import SectionBar from "../components/ProjectDetail/SectionBar";
 import SectionPager from "../components/ProjectDetail/SectionPager";
 import DetailHeader from "../components/ui/DetailHeader";
+import EditRefusalBanner from "../components/ui/EditRefusalBanner";
 import IconButton from "../components/ui/IconButton";
 import MissingRecord from "../components/ui/MissingRecord";
 import OfflineBanner from "../components/ui/OfflineBanner";
@@ -100,6 +101,7 @@ export default function ProjectDetailScreen({ navigation, route }) {
   return (
     <Screen header={header} footer={footer}>
       <OfflineBanner />
+      <EditRefusalBanner entityId={projectId} />
       <SectionPager {...selection} />
       {isEditingNickname && (
         <NicknameSheet

@@ -4,6 +4,7 @@ export const LOOKUP_IDS = {
   firstProjectIds: "firstProjectIds",
   photoPickThreadId: "photoPickThreadId",
   getAvailableDatesId: (permitId, type) => `availableDates:${permitId}:${type}`,
+  getEditRefusalId: (entityId) => `editRefusal:${entityId}`,
   getRouteId: (projectId) => `route:${projectId}`,
   getGeocodeId: (projectId) => `geocode:${projectId}`,
 };

@@ -8,8 +8,10 @@ import {
 import { updateProject } from "../../../api/projects";
 import { getRefusalMessage } from "../../../utils/errorMessages";
 import { getProjectTitle } from "../../../utils/projectSummary";
+import { LOOKUP_IDS } from "../lookups";
 import { OUTBOX_KINDS } from "../outboxKinds";
 import { selectInspectionGraph } from "../selectors/projectGraphs";
+import { selectPermit } from "../selectors/projects";
 import { applyReadMark } from "../selectors/unsentEdits";
 import { displayNotification } from "../thunks/notifications";
 import { getTimestamp, writeServerResult, writeThroughServer } from "../thunks/sync";
@@ -24,6 +26,18 @@ function sendItem(context, item, collection, sendWrite) {
 /** Dropping the item reverts the edit on screen to the server's value. */
 function dropItem({ session }, item) {
   return session.writePatch(() => createItemRemoval(item));
+}
+
+/** Drops a nickname or correction, and keeps the reason for the screen of its entity. */
+function refuseEditItem({ session }, item, { code, fields }) {
+  return session.writePatch((state) => {
+    const refusal = {
+      id: LOOKUP_IDS.getEditRefusalId(item.entityId),
+      projectId: selectPermit(state, item.parentId)?.projectId ?? item.parentId,
+      value: { kind: item.kind, payload: item.payload, error: { code, fields } },
+    };
+    return { ...createItemRemoval(item), changes: { lookups: [refusal] } };
+  });
 }
 
 function sendRequestItem(context, item) {
@@ -127,8 +141,8 @@ async function sendReadMarkItem({ session }, item) {
 export const OUTBOX_HANDLERS = {
   [OUTBOX_KINDS.inspectionRequest]: { send: sendRequestItem, refuse: refuseRequestItem },
   [OUTBOX_KINDS.inspectionDiscard]: { send: sendDiscardItem, refuse: dropItem },
-  [OUTBOX_KINDS.correction]: { send: sendCorrectionItem, refuse: dropItem },
-  [OUTBOX_KINDS.nickname]: { send: sendNicknameItem, refuse: dropItem },
+  [OUTBOX_KINDS.correction]: { send: sendCorrectionItem, refuse: refuseEditItem },
+  [OUTBOX_KINDS.nickname]: { send: sendNicknameItem, refuse: refuseEditItem },
   [OUTBOX_KINDS.message]: { send: sendMessageItem, refuse: refuseMessageItem },
   [OUTBOX_KINDS.messageDiscard]: { send: sendMessageDiscardItem, refuse: dropItem },
   [OUTBOX_KINDS.readMark]: { send: sendReadMarkItem, refuse: dropItem },
