@@ -1,6 +1,7 @@
 import LinkedAgencyList from "../components/Agency/LinkedAgencyList";
 import NotificationSettings from "../components/Settings/NotificationSettings";
 import ProfileCard from "../components/Settings/ProfileCard";
+import AppText from "../components/ui/AppText";
 import Button from "../components/ui/Button";
 import DetailHeader from "../components/ui/DetailHeader";
 import Notice from "../components/ui/Notice";
@@ -49,6 +50,10 @@ export default function SettingsScreen({ navigation }) {
         isLoading={account.isDeleting}
         onPress={account.confirmDeletion}
       />
+      <AppText variant="caption" color="textSecondary" selectable>
+        Site locations and drive times use data © OpenStreetMap contributors, under the Open
+        Database License: openstreetmap.org/copyright
+      </AppText>
     </Screen>
   );
 }

@@ -160,3 +160,9 @@ describe("account", () => {
     expect(screen.getByText("Sam Rivera")).toBeOnTheScreen();
   });
 });
+
+test("OpenStreetMap is credited for locations and drive times", async () => {
+  await renderSettings();
+
+  expect(await screen.findByText(/© OpenStreetMap contributors/)).toBeOnTheScreen();
+});
