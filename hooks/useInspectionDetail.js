@@ -2,6 +2,7 @@ import { useSelector } from "react-redux";
 
 import { selectPermitInspections } from "../context/store/selectors/inspections";
 import { selectIsOnline } from "../context/store/selectors/session";
+import { needsRelink } from "../utils/agencyLinkStatus";
 import { getLocalDate } from "../utils/dates";
 import { sortAttempts } from "../utils/inspectionSchedule";
 import {
@@ -16,6 +17,12 @@ import { getStatusSummary } from "../utils/inspectionSummary";
 import { listTimelineSteps } from "../utils/inspectionTimeline";
 import { getLatestResultsByType, isPermitBookable } from "../utils/permitProgress";
 import { useNow } from "./useNow";
+
+/** The server refuses every change through an expired link. */
+const EXPIRED_LINK_AVAILABILITY = {
+  cancel: { state: "inapplicable", deadlineAt: null },
+  reschedule: { state: "inapplicable", deadlineAt: null },
+};
 
 /** Returns "edit", "reschedule", "reinspect", "rebook" or null. attempts share type and permit. */
 function getMainAction({ inspection, permit }, attempts, availability) {
@@ -34,7 +41,7 @@ function getMainAction({ inspection, permit }, attempts, availability) {
 
 /** Returns what Inspection Detail shows for graph. batchIds were submitted in the same form. */
 export function useInspectionDetail(graph, batchIds = []) {
-  const { inspection, permit, agency } = graph;
+  const { inspection, permit, agency, link } = graph;
   const now = useNow();
   const isOnline = useSelector(selectIsOnline);
   const inspections = useSelector((state) => selectPermitInspections(state, permit.id));
@@ -47,10 +54,13 @@ export function useInspectionDetail(graph, batchIds = []) {
     ),
   );
   const attemptIndex = attempts.indexOf(inspection);
-  const availability = {
-    cancel: getCancelAvailability(inspection, now),
-    reschedule: getRescheduleAvailability(inspection, now),
-  };
+  const availability =
+    link && needsRelink(link)
+      ? EXPIRED_LINK_AVAILABILITY
+      : {
+          cancel: getCancelAvailability(inspection, now),
+          reschedule: getRescheduleAvailability(inspection, now),
+        };
 
   return {
     today,

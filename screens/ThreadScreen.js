@@ -41,7 +41,7 @@ export default function ThreadScreen({ route }) {
     if (!isWritable) {
       return <MessagingOffFooter agency={agency} />;
     }
-    if (isInspector && link?.status !== "active") {
+    if (link?.status !== "active") {
       return (
         <Footer>
           <AgencyLinkNotice agency={agency} link={link} />

@@ -243,6 +243,14 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeVisible();
 });
 
+test("an expired link offers Re-link in place of Reschedule and Cancel", async () => {
+  await openDetail(buildScheduled(), { agencyLinks: [buildAgencyLink({ status: "expired" })] });
+
+  expect(queryButton("Reschedule")).toBeNull();
+  expect(queryButton("Cancel inspection")).toBeNull();
+  expect(getButton("Re-link agency")).toBeVisible();
+});
+
 test("an inspection that is gone says so", async () => {
   await openScreen("InspectionDetail", PARAMS, { handlers: {} });
 

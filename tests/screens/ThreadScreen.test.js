@@ -177,8 +177,8 @@ describe("recipient", () => {
     expect(screen.getByText("Messages here go on the permit record.")).toBeOnTheScreen();
   });
 
-  test("a contractor thread has no record notice and ignores an expired link", async () => {
-    await renderThread({ ...contractorRows, agencyLinks });
+  test("a contractor thread has no record notice", async () => {
+    await renderThread(contractorRows);
 
     expect(screen.queryByText(/permit record/)).toBeNull();
     expect(screen.getByLabelText("Message")).toBeOnTheScreen();
@@ -199,8 +199,11 @@ describe("recipient", () => {
     expect(screen.queryByLabelText("Message")).toBeNull();
   });
 
-  test("with an expired link, Re-link replaces the compose box of an inspector", async () => {
-    await renderThread({ agencyLinks });
+  test.each([
+    ["an inspector", {}],
+    ["a contractor", contractorRows],
+  ])("with an expired link, Re-link replaces the compose box of %s", async (name, rows) => {
+    await renderThread({ ...rows, agencyLinks });
 
     expect(screen.getByRole("button", { name: "Re-link agency" })).toBeOnTheScreen();
     expect(screen.queryByLabelText("Message")).toBeNull();
