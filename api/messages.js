@@ -5,6 +5,11 @@ export const MAX_READ_MARK_COUNT = 500;
 /** A photo of several megabytes needs longer than REQUEST_TIMEOUT_MS on a weak signal. */
 const UPLOAD_TIMEOUT_MS = 90_000;
 
+/** @returns {Promise<import("./types").Thread[]>} */
+export async function fetchThreads(sendRequest) {
+  return (await sendRequest({ url: "/threads" })).threads;
+}
+
 /** @returns {Promise<import("./types").Message>} */
 export function createMessage(sendRequest, threadId, { id, body, attachmentIds }) {
   const data = { id, body, attachmentIds };

@@ -23,7 +23,7 @@ export default function MessagesScreen() {
   const styles = useStyles();
   const [searchText, setSearchText] = useState("");
   const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
-  const { summaries, hasThreads, writableGraphs } = useThreads(searchText);
+  const { summaries, hasThreads, writableGraphs, reloadThreads } = useThreads(searchText);
   const syncStatus = useSyncStatus();
   const openThread = useOpenThread();
   const listRef = useRef(null);
@@ -66,7 +66,7 @@ export default function MessagesScreen() {
         onOpenThread={openThread}
         ListEmptyComponent={emptyState}
         refreshing={syncStatus.isRefreshing}
-        onRefresh={syncStatus.refresh}
+        onRefresh={() => Promise.all([reloadThreads(), syncStatus.refresh()])}
         contentContainerStyle={styles.list}
       />
       {canStart && !searchText && (

@@ -172,3 +172,20 @@ describe("before the first sync", () => {
     expect(await screen.findByText("I will be there around ten.")).toBeOnTheScreen();
   });
 });
+
+test("pull to refresh adds a thread that GET /threads lists and the cache lacks", async () => {
+  const { apiUrl } = await startFakeServer({
+    "GET /threads": () => ({ body: { threads: [buildThread()] } }),
+  });
+  await renderApp({
+    apiUrl,
+    account: buildAccount({ threads: [], messages: [] }),
+    route: ROUTES.TABS,
+    params: { screen: ROUTES.MESSAGES },
+  });
+  expect(screen.queryByRole("button", { name: "New message" })).toBeNull();
+
+  fireEvent(screen.getByText(/^No (messages|conversations)/), "refresh");
+
+  expect(await screen.findByRole("button", { name: "New message" })).toBeOnTheScreen();
+});

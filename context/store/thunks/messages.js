@@ -1,5 +1,5 @@
 import { ApiError } from "../../../api/ApiError";
-import { createAttachmentSource, MAX_READ_MARK_COUNT } from "../../../api/messages";
+import { createAttachmentSource, fetchThreads, MAX_READ_MARK_COUNT } from "../../../api/messages";
 import { getRow } from "../entityTable";
 import { createItem } from "../outbox/items";
 import { listUnsentPhotos, removePhotos } from "../outbox/photos";
@@ -17,6 +17,22 @@ function createMessageItem(services, { id, threadId, senderId, body, attachments
   const payload = { id, threadId, senderId, body, attachments, photos };
   const kind = OUTBOX_KINDS.message;
   return createItem(services, { kind, parentId: threadId, entityId: id, payload });
+}
+
+/**
+ * Caches the threads that the phone lacks. Changes and removals come only from a sync, so the
+ * response is dropped when a sync changed the threads during the request.
+ */
+export function loadMissingThreads() {
+  return createSessionThunk(async ({ getState, session }) => {
+    await session.cacheLoad;
+    const table = getState().entities.threads;
+    const allThreads = await fetchThreads(session.sendRequest);
+    const threads = allThreads.filter(({ id }) => !getRow(table, id));
+    await session.writePatch((state) =>
+      threads.length > 0 && state.entities.threads === table ? { changes: { threads } } : null,
+    );
+  });
 }
 
 /** Stores the compose box of `threadId`; empty content removes the draft. */
