@@ -37,14 +37,21 @@ function getProjectSubtitle(project, permits) {
   return project.nickname ? project.address : null;
 }
 
-/** Returns {label, icon, tone}: the unresolved failures, else the last result, else null. */
-function getResultBadge(failures, inspections) {
-  if (failures.length > 0) {
-    const subject = failures.length === 1 ? failures[0].type : failures.length;
-    return { ...getResultDisplay("fail"), label: `${subject} failed` };
+/**
+ * Returns resultBadge, the {label, icon, tone} of the last result or null. It names the unresolved
+ * failures when that result is one of them; after any other result, failureLabel names them.
+ */
+function getResultLabels(failures, inspections) {
+  const subject = failures.length === 1 ? failures[0].type : failures.length;
+  const failureLabel = failures.length > 0 ? `${subject} failed` : null;
+  const lastResult = listResults(inspections).at(-1)?.result;
+  if (lastResult === "fail") {
+    return {
+      resultBadge: { ...getResultDisplay("fail"), label: failureLabel },
+      failureLabel: null,
+    };
   }
-  const lastResult = listResults(inspections).at(-1);
-  return lastResult ? getResultDisplay(lastResult.result) : null;
+  return { resultBadge: lastResult ? getResultDisplay(lastResult) : null, failureLabel };
 }
 
 function getSortRank({ project, isLinkExpired, failures, openVisits }) {
@@ -77,7 +84,7 @@ export function summarizeProject({ project, agency, isLinkExpired, permits, insp
     failures,
     openVisits,
     refusedRequests: inspections.filter(isRefused),
-    resultBadge: getResultBadge(failures, inspections),
+    ...getResultLabels(failures, inspections),
     searchKey: createSearchKey([
       project.nickname,
       getFullAddress(project),

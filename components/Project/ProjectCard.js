@@ -11,13 +11,14 @@ import TitleRow from "../ui/TitleRow";
 
 /** One project summary. today is its agency's current date; onPress gets the project id. */
 function ProjectCard({ summary, today, onPress }) {
-  const { project, title, subtitle, resultBadge, failures } = summary;
+  const { project, title, subtitle, resultBadge, failureLabel, failures } = summary;
   const caption = getProjectCaption(summary);
   const nextVisit = getNextVisitLabels(summary, today);
   const spokenParts = [
     title,
     subtitle,
     resultBadge?.label,
+    failureLabel,
     caption,
     nextVisit.when,
     nextVisit.what,
@@ -36,6 +37,11 @@ function ProjectCard({ summary, today, onPress }) {
         <AppText variant="caption" color="textSecondary">
           {caption}
         </AppText>
+        {failureLabel ? (
+          <AppText variant="caption" weight="semibold" color="danger">
+            {failureLabel}
+          </AppText>
+        ) : null}
       </View>
       <CardLinkRow icon={nextVisit.icon} iconColor={nextVisit.color}>
         {nextVisit.when ? <AppText variant="label">{nextVisit.when}</AppText> : null}

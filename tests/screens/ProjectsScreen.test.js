@@ -54,11 +54,11 @@ describe("a row", () => {
     );
   });
 
-  test("names a failure even after another type passes", async () => {
+  test("shows the last result, and names a failure even after another type passes", async () => {
     const laterPass = { id: "later", type: "Foundation", completedAt: "2026-03-03T17:00:00Z" };
     await renderInspections([buildFailed(), buildCompleted(laterPass)]);
 
-    expect(getRow()).toHaveTextContent(/Framing failed/);
+    expect(getRow()).toHaveTextContent(/Passed.*Framing failed/);
   });
 
   test("drops a failure once that type passes", async () => {
