@@ -15,12 +15,15 @@ from app.models.project import Permit
 from app.models.user import User
 from app.projects.access import get_accessible_permit, get_active_link
 from app.projects.inspection_types import get_inspection_type
+from app.transactions import release_connection
 
 # With agency_write_wait_seconds, this keeps a submit within the phone's timeout.
 SUBMIT_CHECK_TIMEOUT_SECONDS = 3
 
 
-def fetch_available_dates(user: User, permit: Permit, type_name: str) -> list[date] | None:
+def fetch_available_dates(
+    user: User, permit: Permit, type_name: str, should_release_connection: bool = False
+) -> list[date] | None:
     """Return None if the agency publishes no calendar. Raise AccelaError if it is unreachable."""
     link = get_active_link(user, permit)
     inspection_type = get_inspection_type(permit, type_name)
@@ -31,8 +34,14 @@ def fetch_available_dates(user: User, permit: Permit, type_name: str) -> list[da
         inspection_type.external_id,
         get_local_date(get_now(), permit.agency) + ONE_DAY,
     )
+
+    def list_dates(client: accela.AccelaClient) -> list[date] | None:
+        if should_release_connection:
+            release_connection()
+        return client.list_available_dates(*arguments)
+
     try:
-        return call_with_link(link, lambda client: client.list_available_dates(*arguments))
+        return call_with_link(link, list_dates)
     except (accela.ReasonedError, accela.NotFoundError):
         return None
 
@@ -42,7 +51,8 @@ def get_available_dates(user: User, permit_id: UUID, type_name: str) -> list[dat
     if get_inspection_type(permit, type_name) is None:
         raise ValidationFailedError({"type": "type_not_allowed"})
     try:
-        return fetch_available_dates(user, permit, type_name)
+        # Otherwise one slow agency would use up the process's connections.
+        return fetch_available_dates(user, permit, type_name, should_release_connection=True)
     except accela.AccelaError as error:
         raise ApiError(502, "agency_unavailable", str(error)) from error
 

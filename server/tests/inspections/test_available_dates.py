@@ -1,5 +1,7 @@
 from datetime import date
 
+from app.clients.accela import AccelaClient
+from app.extensions import db
 from tests.inspections.job import FRIDAY, THURSDAY, get_error
 
 
@@ -33,3 +35,23 @@ def test_unreachable_agency_is_a_retryable_error(job, accela_fake):
 
 def test_unknown_type_is_a_validation_error(job):
     assert get_dates(job, "Moat").json["error"]["fields"] == {"type": "type_not_allowed"}
+
+
+def test_no_database_connection_is_held_during_the_agency_call(job, monkeypatch):
+    transaction_states = []
+
+    def record_transaction_state(*arguments):
+        transaction_states.append(db.session().in_transaction())
+        return []
+
+    monkeypatch.setattr(AccelaClient, "list_available_dates", record_transaction_state)
+
+    get_dates(job)
+
+    assert transaction_states == [False]
+
+
+def test_dates_are_read_after_the_agency_token_is_rejected(job, accela_fake):
+    accela_fake.add_fault("token_expired", operation="list_available_dates")
+
+    assert THURSDAY in get_dates(job).json["dates"]
