@@ -38,16 +38,16 @@ def select_visible_rows(collection: Collection, is_limited: bool) -> Select[Any]
 
 
 @cache
-def get_json_statement(model: type[Any], is_limited: bool) -> Select[Any]:
+def get_json_statement(collection: Collection, is_limited: bool) -> Select[Any]:
     """Cached, because building the statement takes longer than running it for a few rows."""
-    return aggregate_rows(select_visible_rows(COLLECTIONS_BY_MODEL[model], is_limited))
+    return aggregate_rows(select_visible_rows(collection, is_limited))
 
 
 def serialize_entities(
     user: User, model: type[Any], entity_ids: Iterable[object] | None = None
 ) -> orjson.Fragment:
     """Return the rows of model that user may see, limited to entity_ids if given, as JSON."""
-    statement = get_json_statement(model, is_limited=entity_ids is not None)
+    statement = get_json_statement(COLLECTIONS_BY_MODEL[model], is_limited=entity_ids is not None)
     parameters = {VIEWER_ID.key: user.id, JOINED_IDS.key: ",".join(map(str, entity_ids or ()))}
     return orjson.Fragment(db.session.scalar(statement, parameters) or "[]")
 
