@@ -42,8 +42,8 @@ def locate_project(project: Project) -> Coordinates:
         return Coordinates(project.lat, project.lng)
     if project.address is None:
         raise NotFoundError("Address")
-    locality = [project.city, project.state] if project.city else [project.agency.jurisdiction]
-    coordinates = geocode_address(", ".join(filter(None, [project.address, *locality])))
+    address_parts = filter(None, [project.address, project.city, project.state])
+    coordinates = geocode_address(", ".join(address_parts))
     if current_project := db.session.get(Project, project.id):
         current_project.lat, current_project.lng = coordinates.lat, coordinates.lng
     commit()

@@ -12,6 +12,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from app.clients.accela import Address, Record
 from app.extensions import db
+from app.models.agency import Agency
 from app.models.message import Thread
 from app.models.project import Permit, Project, ProjectNickname
 from app.sql import match_any
@@ -129,8 +130,11 @@ def update_address(permit: Permit, address: Address) -> None:
         if project.address != address.street_line:
             project.lat = project.lng = None
         project.address = address.street_line
-        project.city = address.city or project.city
-        project.state = address.state or project.state
+        if address.city:
+            project.city, project.state = address.city, address.state or project.state
+        elif project.city is None:
+            # A street line alone would be geocoded, and navigated to, in any city.
+            project.city = db.session.get_one(Agency, permit.agency_id).jurisdiction
         project.postal_code = address.postal_code or project.postal_code
     if project.lat is None and project.address == address.street_line:
         project.lat, project.lng = address.lat, address.lng

@@ -34,6 +34,17 @@ def test_permits_without_a_parent_group_by_address(
     assert len(list_entities(client, "projects")) == expected_project_count
 
 
+def test_address_without_a_city_takes_the_jurisdiction(accela_fake, client, user, link):
+    addresses = [{"streetStart": 12, "streetName": "Elm", "state": {"value": "OR"}}]
+    accela_fake.create_record(user, wire_overrides={"addresses": addresses})
+
+    run_link_refresh(link)
+
+    [project] = list_entities(client, "projects")
+    assert (project["address"], project["city"]) == ("12 Elm", link.agency.jurisdiction)
+    assert project["state"] is None
+
+
 def test_children_join_their_parent_and_take_its_address(accela_fake, client, user, link):
     parent = accela_fake.create_record(user, address="1 Oak St", status="Finaled")
     accela_fake.create_record(user, address="3 Oak St", parent=parent.id)
