@@ -25,6 +25,7 @@ function signalProcessTree(child, signal) {
 class ProcessGroup extends EventEmitter {
   #definitions = new Map();
   #children = new Map();
+  #isStopped = false;
 
   constructor(logDirectory) {
     super();
@@ -50,6 +51,8 @@ class ProcessGroup extends EventEmitter {
    *   readyText?: string}} [definition]
    */
   async start(name, definition = this.#definitions.get(name)) {
+    // A restart that is under way during stopAll would otherwise leave its process running.
+    if (this.#isStopped) throw new Error(`${name} cannot start after stopAll.`);
     const { command, args, cwd, env } = definition;
     const logDescriptor = fs.openSync(this.getLogPath(name), "a");
     const logOffset = fs.fstatSync(logDescriptor).size;
@@ -89,6 +92,7 @@ class ProcessGroup extends EventEmitter {
   }
 
   async stopAll() {
+    this.#isStopped = true;
     await Promise.all([...this.#children.keys()].map((name) => this.kill(name, "SIGTERM")));
   }
 
