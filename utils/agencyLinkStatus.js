@@ -4,6 +4,7 @@ const LINK_STATE_DISPLAYS = {
   linked: { label: "Linked", icon: "checkmark-circle", tone: "success" },
   importing: { label: "Importing", icon: "cloud-download", tone: "primary" },
   stale: { label: "Not responding", icon: "warning", tone: "warning" },
+  refused: { label: "Access refused", icon: "warning", tone: "warning" },
   expired: { label: "Expired", icon: "alert-circle", tone: "danger" },
   revoked: { label: "Revoked", icon: "alert-circle", tone: "danger" },
 };
@@ -13,10 +14,10 @@ export function needsRelink(link) {
   return link.status !== "active";
 }
 
-/** Returns "linked", "importing", "stale", "expired" or "revoked". */
+/** Returns "linked", "importing", "stale", "refused", "expired" or "revoked". */
 export function getLinkState(link) {
   if (needsRelink(link)) return link.status;
-  if (link.syncErrorCode) return "stale";
+  if (link.syncErrorCode) return link.syncErrorCode === "agency_refused" ? "refused" : "stale";
   return link.lastSyncAt ? "linked" : "importing";
 }
 
@@ -28,4 +29,9 @@ export function getLinkDisplay(link) {
 /** Returns how fresh the agency's data is, such as "Updated 5 minutes ago". */
 export function getFreshnessLabel(link, now) {
   return link.lastSyncAt ? `Updated ${formatAge(link.lastSyncAt, now)}` : "No projects read yet";
+}
+
+/** Returns the notice for the "refused" state, in which retrying alone may never help. */
+export function getAccessRefusalMessage(agency) {
+  return `${agency.name} is refusing access to your permits, so they may be out of date. Check your account on their website, or call them.`;
 }

@@ -1,5 +1,5 @@
 import { useAgencyLinking } from "../../hooks/useAgencyLinking";
-import { needsRelink } from "../../utils/agencyLinkStatus";
+import { getAccessRefusalMessage, getLinkState, needsRelink } from "../../utils/agencyLinkStatus";
 import Notice from "../ui/Notice";
 
 /** Says that the link to agency has expired, with Re-link, or that its data may be out of date. */
@@ -19,6 +19,9 @@ export default function AgencyLinkNotice({ agency, link }) {
         onAction={() => linkAgency(agency.id)}
       />
     );
+  }
+  if (getLinkState(link) === "refused") {
+    return <Notice tone="warning" message={getAccessRefusalMessage(agency)} />;
   }
   return link.syncErrorCode ? (
     <Notice

@@ -237,6 +237,7 @@ test("a declined request shows the reason", async () => {
 test.each([
   [{ status: "expired" }, /sign-in has expired/],
   [{ syncErrorCode: "agency_unavailable" }, /isn’t responding/],
+  [{ syncErrorCode: "agency_refused" }, /is refusing access to your permits/],
 ])("a link with %o is flagged", async (linkFields, expectedMessage) => {
   await openDetail(buildScheduled(), { agencyLinks: [buildAgencyLink(linkFields)] });
 
