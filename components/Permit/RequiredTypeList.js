@@ -7,7 +7,7 @@ import Touchable from "../ui/Touchable";
 
 const STEP_DISPLAYS = {
   passed: { label: "Passed", icon: "checkmark-circle", color: "success" },
-  open: { label: "Under way", icon: "time", color: "textSecondary" },
+  open: { label: "Coming up", icon: "time", color: "textSecondary" },
   unbooked: { label: "To book", icon: "ellipse-outline", color: "textSecondary" },
   bookable: { label: "Request", icon: "ellipse-outline", color: "primary" },
 };
