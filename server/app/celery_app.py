@@ -35,6 +35,9 @@ def init_celery(app: Flask, settings: Settings) -> None:
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
             # A request must not wait for a broker that is down.
             "max_retries": 0,
+            # Otherwise a worker that holds prefetched tasks exits when Redis goes down, while it
+            # tries to requeue them there. Beat enqueues every lost task again.
+            "ack_emulation": False,
         },
         task_publish_retry=False,
         task_ignore_result=True,

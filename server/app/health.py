@@ -1,7 +1,5 @@
 """Liveness and readiness endpoints."""
 
-from flask import current_app
-from kombu.exceptions import OperationalError as BrokerError
 from marshmallow import fields
 from sqlalchemy import select
 
@@ -9,6 +7,7 @@ from app.api import Blueprint, CamelCaseSchema
 from app.auth.guard import allow_anonymous
 from app.extensions import db
 from app.rate_limits import limiter
+from app.redis_probe import is_redis_available
 
 blueprint = Blueprint("health", __name__, description="Probes for load balancers")
 limiter.exempt(blueprint)
@@ -32,9 +31,4 @@ def get_health() -> dict[str, str]:
 def get_readiness() -> dict[str, str]:
     """Answer 503 without PostgreSQL, and "degraded" without Redis, where requests still work."""
     db.session.execute(select(1))
-    try:
-        with current_app.extensions["celery"].connection_for_write() as connection:
-            connection.ensure_connection(max_retries=0)
-    except BrokerError:
-        return {"status": "degraded"}
-    return {"status": "ok"}
+    return {"status": "ok" if is_redis_available() else "degraded"}

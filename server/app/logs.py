@@ -16,6 +16,8 @@ REQUEST_ID_HEADER = "X-Request-Id"
 REQUEST_ID_PATTERN = re.compile(r"[\w-]{8,64}", re.ASCII)
 # At DEBUG these libraries log URLs with their query strings, tokens or task arguments.
 VERBOSE_LOGGERS = ["authlib", "celery", "kombu", "PIL", "urllib3", "werkzeug"]
+# Unless these have a level, their libraries add a handler that writes plain text.
+SOCKET_LOGGERS = ["engineio.server", "socketio.server"]
 
 
 class RequestIdFilter(logging.Filter):
@@ -79,7 +81,7 @@ def init_logging(app: Flask, log_level: str) -> None:
                     "filters": ["request_id"],
                 }
             },
-            "loggers": {name: {"level": "WARNING"} for name in VERBOSE_LOGGERS},
+            "loggers": {name: {"level": "WARNING"} for name in VERBOSE_LOGGERS + SOCKET_LOGGERS},
             "root": {"level": log_level, "handlers": ["stderr"]},
         }
     )

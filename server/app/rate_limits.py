@@ -18,6 +18,8 @@ limiter = Limiter(
     get_client_key,
     application_limits=[lambda: get_settings().user_rate_limit],
     in_memory_fallback_enabled=True,
+    # Only the first request that meets an outage falls back; those already waiting would fail.
+    swallow_errors=True,
 )
 
 

@@ -11,6 +11,7 @@ from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 
 from app.extensions import db, socketio
+from app.redis_probe import is_redis_available
 from app.sync.change_log import write_change_log
 
 logger = logging.getLogger(__name__)
@@ -29,7 +30,14 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
 def enqueue_after_commit(task: Task, *args: Any, countdown: float | None = None) -> None:
     """Enqueue task after the next commit(). It is dropped if Redis is down, so beat must resume."""
-    run_after_commit(partial(task.apply_async, args, countdown=countdown))
+    publish = partial(task.apply_async, args, countdown=countdown)
+    run_after_commit(partial(publish_if_available, publish))
+
+
+def publish_if_available(publish: Callable[[], object]) -> None:
+    """Celery and Socket.IO would each retry for many seconds on a Redis that does not reply."""
+    if is_redis_available():
+        publish()
 
 
 def commit() -> None:
@@ -41,7 +49,8 @@ def commit() -> None:
 
     if changed_user_ids:
         rooms = [get_user_room(user_id) for user_id in changed_user_ids]
-        callbacks.insert(0, partial(socketio.emit, "changed", to=rooms))
+        publish = partial(socketio.emit, "changed", to=rooms)
+        callbacks.insert(0, partial(publish_if_available, publish))
     for callback in callbacks:
         try:
             callback()

@@ -44,6 +44,7 @@ export async function startApiProxy(apiUrl, { isIdempotencyDisabled }) {
   const rewriteIds = isIdempotencyDisabled ? createIdRewriter() : (request, body) => body;
   const sockets = new Set();
   const expiredAuthorizations = new Set();
+  const serverErrors = [];
   let armedFaults = [];
   let lastAuthorization;
   let isReachable = true;
@@ -56,6 +57,9 @@ export async function startApiProxy(apiUrl, { isIdempotencyDisabled }) {
     }
     const upstream = http.request({ ...target, method, path, headers, agent: false });
     const [response] = await once(upstream.end(rewriteIds(request, body)), "response");
+    if (response.statusCode >= 500) {
+      serverErrors.push(`${method} ${path} answered ${response.statusCode}`);
+    }
     return { status: response.statusCode, headers: response.headers, body: await buffer(response) };
   }
 
@@ -102,6 +106,8 @@ export async function startApiProxy(apiUrl, { isIdempotencyDisabled }) {
 
   return {
     url: `http://${LOOPBACK_HOST}:${server.address().port}`,
+    /** Describes each 5xx response that came from the server itself. */
+    serverErrors,
     /** While it is false, every connection is reset, including those with a request in flight. */
     setReachable,
     /** @param {ProxyFault} fault Applies to the next request that matches it. */

@@ -8,7 +8,7 @@ import { auditRequest, findDoubleBookings } from "./bookingAudit";
 import { findDisplayedMessage } from "./messageOperations";
 import { listAgencyRecords } from "./scenario";
 
-/** @typedef {{category: "lost" | "duplicated" | "cache", description: string}} Finding */
+/** @typedef {{category: "lost" | "duplicated" | "cache" | "error", description: string}} Finding */
 
 function* auditCopyCount(subject, copyCount, minimum, maximum) {
   if (copyCount < minimum || copyCount > maximum) {

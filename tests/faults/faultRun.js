@@ -63,6 +63,7 @@ async function runScenario(scenario, options) {
   const { stack, redis } = scenario;
   const result = { scenario, seed: options.seed };
   await verifyRedisRecovery(scenario, redis.runWhileKilled);
+  await verifyRedisRecovery(scenario, redis.runWhileSuspended);
   console.log("The API served requests without Redis; beat, workers and sockets recovered.");
 
   await runWithAcceleratedClock(stack, async () => {
@@ -72,10 +73,12 @@ async function runScenario(scenario, options) {
     await waitForDeliveries(scenario);
   });
   result.findings = await auditAfterFinalPoll(scenario);
+  const serverErrors = scenario.phones.flatMap(({ proxy }) => proxy.serverErrors);
+  result.findings.push(...serverErrors.map((description) => ({ category: "error", description })));
   return { report: formatReport(result), hasPassed: result.findings.length === 0 };
 }
 
-/** Prints the report, and resolves with whether nothing was lost, duplicated or stale. */
+/** Prints the report, and resolves with whether the run had no finding. */
 export async function runFaultTest(options) {
   const logDirectory = path.join(CACHE_DIRECTORY, "logs", `faults-${process.pid}`);
   console.log(`Seed ${options.seed}, ${options.operationCount} operations. Logs: ${logDirectory}`);

@@ -99,7 +99,10 @@ export const FAULTS = {
   redisDown: createOutage(
     1,
     () => "redis",
-    ({ scenario: { redis }, random }) => redis.runWhileKilled(() => waitRandomDuration(random)),
+    ({ scenario: { redis }, random }) =>
+      random.pickItem([redis.runWhileKilled, redis.runWhileSuspended])(() =>
+        waitRandomDuration(random),
+      ),
   ),
 };
 

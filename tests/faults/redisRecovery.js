@@ -6,6 +6,7 @@ import { waitUntil } from "../../dev/scripts/waitUntil";
 
 /** The timeout of the app's own requests. */
 const REQUEST_CONFIG = { timeout: 15_000 };
+const CONCURRENT_REQUEST_COUNT = 6;
 
 /**
  * Throws unless the API accepts a message during `runOutage`, and beat, the workers and an open
@@ -27,6 +28,10 @@ export async function verifyRedisRecovery({ stack, phones: [{ apiSession }] }, r
   try {
     await waitUntil(() => eventCount > 0, { description: "the socket to connect" });
     await runOutage(async () => {
+      // These all wait for Redis before the rate limiter has noticed the outage.
+      await Promise.all(
+        Array.from({ length: CONCURRENT_REQUEST_COUNT }, () => sendRequest("GET", "/agencies")),
+      );
       assert.equal(await getReadiness(), "degraded");
       await sendRequest("POST", `/threads/${thread.id}/messages`, message);
     });

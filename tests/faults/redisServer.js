@@ -24,9 +24,17 @@ export async function startRedisServer(logDirectory) {
     return task().finally(() => processes.start(PROCESS_NAME));
   }
 
+  /** Connections get no reply until `task` ends, as in a network partition. */
+  function runWhileSuspended(task) {
+    const processId = processes.getProcessId(PROCESS_NAME);
+    process.kill(processId, "SIGSTOP");
+    return task().finally(() => process.kill(processId, "SIGCONT"));
+  }
+
   return {
     url: `redis://${LOOPBACK_HOST}:${port}/0`,
     runWhileKilled,
+    runWhileSuspended,
     stop: () => processes.stopAll(),
   };
 }

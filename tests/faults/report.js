@@ -29,6 +29,7 @@ export function formatReport({ scenario, seed, counts, unmatchedFaultCount, find
     `${sumCounts(counts.faults) - unmatchedFaultCount} faults`,
     `${countFindings("lost")} lost`,
     `${countFindings("duplicated")} duplicated`,
+    ...(countFindings("error") > 0 ? [`${countFindings("error")} server errors`] : []),
   ];
   const cacheVerdict = countFindings("cache") === 0 ? "caches match" : "caches differ";
   return [
