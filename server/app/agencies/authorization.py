@@ -15,7 +15,7 @@ from app.errors import ApiError, NotFoundError, ValidationFailedError
 from app.extensions import db
 from app.models.agency import Agency, AgencyLink, LinkAuthorization
 from app.models.user import User
-from app.transactions import commit
+from app.transactions import commit, release_connection
 
 AUTHORIZATION_LIFETIME = timedelta(minutes=30)
 
@@ -90,7 +90,9 @@ def consume_authorization(user: User, state: str) -> tuple[Agency, str]:
 def complete_authorization(
     user: User, code: str, state: str, agency_name: str | None, environment: str | None
 ) -> AgencyLink:
+    user_id = user.id
     agency, code_verifier = consume_authorization(user, state)
+    release_connection()
     # The agency's sign-in page lets the user choose another agency or environment.
     for actual, expected in [
         (agency_name, agency.accela_name),
@@ -106,4 +108,5 @@ def complete_authorization(
         raise ApiError(400, "authorization_refused", "The agency refused code.") from None
     except AccelaError as error:
         raise ApiError(502, "agency_unavailable", str(error)) from error
+    user = db.session.get_one(User, user_id)
     return activate_link(user, agency, profile.external_id, tokens)

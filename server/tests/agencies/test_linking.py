@@ -3,6 +3,7 @@ from urllib.parse import parse_qs, urlsplit
 import pytest
 from sqlalchemy import select
 
+from app.clients.accela import AccelaClient, CitizenProfile
 from app.extensions import db
 from app.models.agency import AgencyLink, AgencyToken
 from app.transactions import commit
@@ -147,3 +148,16 @@ def test_link_of_another_user_cannot_be_deleted(client, agency):
     link = create_link(create_user(), agency)
 
     assert client.delete(f"/agency-links/{link.id}").status_code == 404
+
+
+def test_no_database_connection_is_held_during_the_agency_calls(client, agency, monkeypatch):
+    transaction_states = []
+
+    def record_transaction_state(accela_client):
+        transaction_states.append(db.session().in_transaction())
+        return CitizenProfile("7")
+
+    monkeypatch.setattr(AccelaClient, "get_citizen_profile", record_transaction_state)
+
+    assert post_link(client, create_state(client, agency)).status_code == 201
+    assert transaction_states == [False]
