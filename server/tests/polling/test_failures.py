@@ -159,3 +159,12 @@ def test_record_that_always_fails_does_not_pause_its_agency(
     assert not is_agency_paused("riverton")
     assert link.sync_error_code is None
     assert accela_fake.call_counts["list_inspections"] == 3
+
+
+def test_record_that_rejects_every_token_blocks_no_other(accela_fake, client, user, link, record):
+    accela_fake.create_record(user, inspections=[{"type": "Roof", "state": "pass"}])
+    accela_fake.add_fault("token_expired", record_id=record.id, count=None)
+
+    run_link_refresh(link)
+
+    assert list_values(client, "inspections", "type") == ["Roof"]

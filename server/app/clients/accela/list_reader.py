@@ -36,7 +36,8 @@ class ListReader:
     def fetch_lists(self, paths: Mapping[str, str]) -> dict[str, ListResult]:
         """Return, under each key of paths, that list or its error.
 
-        An outage, a rate limit on a whole call, and an expired token are raised.
+        An outage, and a rate limit or a rejected token on a whole call, are raised. A batch that
+        succeeds has a valid token, so a sub-response that rejects it concerns only its record.
         """
         all_paths = list(paths.values())
         results: list[ListResult] = []
@@ -76,8 +77,6 @@ class ListReader:
             if "page" not in envelope and isinstance(items, list) and len(items) == PAGE_SIZE:
                 return self.fetch_list(path)
             return self._follow_pages(path, envelope)
-        except errors.TokenExpiredError:
-            raise
         except errors.AccelaError as error:
             return error
 
