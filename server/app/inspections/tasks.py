@@ -25,6 +25,8 @@ logger = logging.getLogger(__name__)
 RETRY_DELAY = timedelta(seconds=30)
 # The delay once no notification waits for the items.
 LONG_RETRY_DELAY = timedelta(minutes=10)
+# After this many HTTP 500 responses, an inspection keeps the items that it has.
+MAX_CHECKLIST_FAILURE_COUNT = 12
 # Bounds each beat run, so that a large import's history does not delay polls.
 MAX_RESUMED_INSPECTION_COUNT = 100
 
@@ -60,6 +62,7 @@ def fetch_failed_items(permit_id: str) -> None:
 @shared_task
 def resume_failed_item_fetches() -> None:
     """Pick up retries, and fetches whose task was lost. Unannounced results come first."""
+    announce_overdue_results()
     statement = (
         select_due_inspections()
         .with_only_columns(Inspection.permit_id)
@@ -70,13 +73,31 @@ def resume_failed_item_fetches() -> None:
         fetch_failed_items.delay(str(permit_id))
 
 
+def announce_overdue_results() -> None:
+    """Announce results without their items, also while their agency is paused."""
+    statement = (
+        select(Inspection)
+        # The first condition follows from the second, and has an index.
+        .where(Inspection.failed_items_due_at.is_not(None))
+        .where(Inspection.result_notification_due_at <= get_now())
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    for inspection in db.session.scalars(statement).all():
+        announce_result(inspection)
+    commit()
+
+
 def update_failed_items(inspection: Inspection) -> None:
     """An HTTP 500 for one checklist must not hold back the permit's other inspections."""
     try:
         save_failed_items(inspection, read_failed_items(inspection))
     except accela.PossibleRefusalError as error:
         logger.warning("Failed items of inspection %s are unreadable: %s", inspection.id, error)
-        postpone_fetch(inspection, error)
+        if inspection.checklist_failure_count + 1 >= MAX_CHECKLIST_FAILURE_COUNT:
+            save_failed_items(inspection, inspection.failed_items)
+        else:
+            inspection.checklist_failure_count += 1
+            postpone_fetch(inspection, error)
 
 
 def save_failed_items(inspection: Inspection, failed_items: list[str]) -> None:
@@ -85,6 +106,7 @@ def save_failed_items(inspection: Inspection, failed_items: list[str]) -> None:
     inspection.failed_items = failed_items
     inspection.fixed_items = [item for item in inspection.fixed_items if item in failed_items]
     inspection.failed_items_due_at = None
+    inspection.checklist_failure_count = 0
     announce_result(inspection)
 
 
@@ -107,13 +129,10 @@ def read_failed_items(inspection: Inspection) -> list[str]:
 
 
 def postpone_fetch(inspection: Inspection, error: Exception) -> None:
-    now, notification_due_at = get_now(), inspection.result_notification_due_at
-    if notification_due_at and now >= notification_due_at:
-        announce_result(inspection)
     delay = RETRY_DELAY if inspection.result_notification_due_at else LONG_RETRY_DELAY
     if isinstance(error, accela.RateLimitedError):
         delay = max(delay, timedelta(seconds=error.retry_after_seconds))
-    inspection.failed_items_due_at = now + delay
+    inspection.failed_items_due_at = get_now() + delay
 
 
 def announce_result(inspection: Inspection) -> None:

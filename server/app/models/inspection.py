@@ -71,6 +71,8 @@ class Inspection(UuidPrimaryKey, Base):
     fixed_items: Mapped[list[str]] = mapped_column(default=list)
     # Set while failed_items has yet to be fetched.
     failed_items_due_at: Mapped[datetime | None] = mapped_column(index=True, info=SERVER_ONLY)
+    # The number of consecutive fetches of failed_items that the agency answered with HTTP 500.
+    checklist_failure_count: Mapped[int] = mapped_column(server_default="0", info=SERVER_ONLY)
     # Set while the result's notification waits for failed_items: when it stops waiting.
     result_notification_due_at: Mapped[datetime | None] = mapped_column(info=SERVER_ONLY)
 

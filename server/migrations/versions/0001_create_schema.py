@@ -368,6 +368,7 @@ def upgrade() -> None:
         sa.Column("failed_items", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("fixed_items", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("failed_items_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checklist_failure_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("result_notification_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("refusal_code", sa.Text(), nullable=True),
         sa.Column("refusal_reason", sa.Text(), nullable=True),

@@ -2,6 +2,8 @@
 
 import pytest
 
+from app.clients.accela import RateLimitedError
+from app.polling.backoff import record_agency_failure
 from tests.inspections.job import FRIDAY, list_events
 
 FAILED_ITEMS = ["Joist hangers", "Fire blocking"]
@@ -60,6 +62,28 @@ def test_unreadable_checklist_delays_the_notification_by_two_minutes_at_most(job
     job.run_beat_after(minutes=10)
     assert job.get_inspection(inspection_id)["failedItems"] == FAILED_ITEMS
     assert len(job.list_notifications("result")) == 1
+
+
+def test_notification_is_not_delayed_further_by_a_paused_agency(job, accela_fake):
+    job.book_inspection()
+    accela_fake.add_fault("unavailable", operation="list_checklists")
+    job.change_at_agency(state="fail", failed_items=FAILED_ITEMS)
+    record_agency_failure(job.agency_id, RateLimitedError("HTTP 429", retry_after_seconds=3600))
+
+    job.run_beat_after(minutes=2)
+
+    assert len(job.list_notifications("result")) == 1
+
+
+def test_checklist_that_always_returns_500_is_read_12_times(job, accela_fake):
+    job.book_inspection()
+    accela_fake.add_fault("refusal", operation="list_checklists", count=None)
+    job.change_at_agency(state="fail", failed_items=FAILED_ITEMS)
+
+    for _ in range(14):
+        job.run_beat_after(minutes=10)
+
+    assert accela_fake.call_counts["list_checklists"] == 12
 
 
 def test_forbidden_checklist_does_not_delay_the_notification(job, accela_fake):
