@@ -10,6 +10,7 @@ from app.models.agency import AgencyLink
 from app.models.inspection import Inspection
 from app.models.project import Contact
 from app.models.user import SignInCode, User
+from app.projects.access import lock_agency_projects
 from app.projects.contacts import update_user_contacts
 from app.sync.tracking import record_access_changes
 from app.transactions import commit
@@ -29,6 +30,9 @@ def update_profile(user: User, changes: dict[str, Any]) -> None:
         "notification_settings", {}
     )
     if (user.display_name, user.phone) != previous_contact_details:
+        # Imports derive the same contacts. The sorted order prevents a deadlock.
+        for agency_id in sorted(link.agency_id for link in list_links(user)):
+            lock_agency_projects(agency_id)
         update_user_contacts(user)
     commit()
 

@@ -1,8 +1,12 @@
-from sqlalchemy import select
+import pytest
+from sqlalchemy import select, text
+from sqlalchemy.exc import OperationalError
 
+from app.auth.accounts import update_profile
 from app.extensions import db
 from app.models.agency import AgencyToken
 from app.models.user import User
+from app.projects.access import lock_agency_projects
 from tests.factories import create_inspection, create_permit, create_user
 
 
@@ -26,6 +30,16 @@ def test_empty_phone_clears_it(client):
     client.patch("/me", json={"phone": "555-010-0142"})
 
     assert client.patch("/me", json={"phone": ""}).json["phone"] is None
+
+
+def test_name_change_waits_for_an_import_that_is_updating_contacts(app, user):
+    user_id = user.id
+    lock_agency_projects(create_permit(user).agency_id)
+
+    with app.app_context():
+        db.session.execute(text("SET LOCAL lock_timeout = 1"))
+        with pytest.raises(OperationalError, match="lock timeout"):
+            update_profile(db.session.get(User, user_id), {"display_name": "Samuel Lee"})
 
 
 def test_account_deletion_removes_the_user_and_agency_tokens(client, user):
