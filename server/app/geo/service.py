@@ -44,7 +44,9 @@ def locate_project(project: Project) -> Coordinates:
         raise NotFoundError("Address")
     address_parts = filter(None, [project.address, project.city, project.state])
     coordinates = geocode_address(", ".join(address_parts))
-    if current_project := db.session.get(Project, project.id):
+    current_project = db.session.get(Project, project.id, with_for_update={"key_share": True})
+    # An import can correct the address during the call.
+    if current_project and current_project.address == project.address:
         current_project.lat, current_project.lng = coordinates.lat, coordinates.lng
     commit()
     return coordinates

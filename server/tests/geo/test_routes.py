@@ -4,8 +4,12 @@ import pytest
 import requests
 import responses
 
+from app.clients.geocoding import GeocodingClient
+from app.clients.location import Coordinates
 from app.config import get_settings
 from app.extensions import db
+from app.models.project import Project
+from app.transactions import commit
 from tests.factories import create_permit, create_project, create_user
 
 ORIGIN = {"originLat": 44.123456, "originLng": -116.654321}
@@ -86,6 +90,23 @@ def test_project_without_coordinates_is_geocoded_once(client, user, accela_fake)
 
     assert get_route(client, project).status_code == 200
     assert {"lat": project.lat, "lng": project.lng} == expected_coordinates
+
+
+def test_coordinates_of_an_address_that_has_changed_are_not_saved(app, client, user, monkeypatch):
+    project = create_site(user)
+    project_id = project.id
+
+    def change_address_and_geocode(geocoding_client, address):
+        with app.app_context():
+            db.session.get(Project, project_id).address = "12 Elm St"
+            commit()
+        return Coordinates(44, -117)
+
+    monkeypatch.setattr(GeocodingClient, "find_coordinates", change_address_and_geocode)
+
+    get_route(client, project)
+
+    assert (project.address, project.lat) == ("12 Elm St", None)
 
 
 def test_project_without_an_address_has_no_route(client, user):
