@@ -1,19 +1,18 @@
-import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 
-import { ROUTES } from "../constants/routes";
 import { ignoreError } from "../context/store/promises";
 import { recoverPickedPhotos } from "../context/store/thunks/photos";
+import { useOpenThread } from "./useOpenThread";
 
 /** Reopens the thread whose camera or photo library was open when Android ended the process. */
 export function usePhotoRecovery() {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
+  const openThread = useOpenThread();
 
   useEffect(() => {
     dispatch(recoverPickedPhotos()).then((threadId) => {
-      if (threadId) navigation.push(ROUTES.THREAD, { threadId });
+      if (threadId) openThread(threadId);
     }, ignoreError);
-  }, [dispatch, navigation]);
+  }, [dispatch, openThread]);
 }

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createFakeServices } from "../support/createFakeServices";
 import { buildAccount, buildInspection, buildMessage, NOW } from "../support/entities";
 import { renderApp } from "../support/renderApp";
+import { THREAD_ROUTE, typeMessage } from "../support/renderThread";
 
 const account = buildAccount({ inspections: [buildInspection()], messages: [buildMessage()] });
 const createOfflineServices = () => createFakeServices({ now: NOW, isOnline: false });
@@ -63,4 +64,14 @@ test("a deep link opens Sign in when nobody is signed in", async () => {
   await renderApp({ services });
 
   expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+});
+
+test("a tap on a notification of the open thread opens no second compose box", async () => {
+  const { services } = await renderApp({ account, ...THREAD_ROUTE });
+  typeMessage("Half a thought");
+
+  await act(async () => services.pushGateway.tap({ data: { threadId: "thread-1" } }));
+
+  const composeBox = screen.getByLabelText("Message", { includeHiddenElements: true });
+  expect(composeBox).toHaveDisplayValue("Half a thought");
 });
