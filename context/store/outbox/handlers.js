@@ -123,15 +123,20 @@ async function sendMessageDiscardItem({ session }, item) {
   }));
 }
 
-async function sendReadMarkItem({ session }, item) {
+/** Also settles a refused mark: an open thread would otherwise queue it again without end. */
+function commitReadMarkItem({ session }, item) {
   const { messageIds } = item.payload;
-  await markMessagesRead(session.sendRequest, item.parentId, messageIds);
-  await writeServerResult(session, (state) => {
+  return writeServerResult(session, (state) => {
     const messages = (state.entities.messages.rowsByParentId[item.parentId] ?? [])
       .filter(({ id }) => messageIds.includes(id))
       .map((message) => applyReadMark(item, message));
     return { ...createItemRemoval(item), changes: { messages } };
   });
+}
+
+async function sendReadMarkItem(context, item) {
+  await markMessagesRead(context.session.sendRequest, item.parentId, item.payload.messageIds);
+  await commitReadMarkItem(context, item);
 }
 
 /**
@@ -145,5 +150,5 @@ export const OUTBOX_HANDLERS = {
   [OUTBOX_KINDS.nickname]: { send: sendNicknameItem, refuse: refuseEditItem },
   [OUTBOX_KINDS.message]: { send: sendMessageItem, refuse: refuseMessageItem },
   [OUTBOX_KINDS.messageDiscard]: { send: sendMessageDiscardItem, refuse: dropItem },
-  [OUTBOX_KINDS.readMark]: { send: sendReadMarkItem, refuse: dropItem },
+  [OUTBOX_KINDS.readMark]: { send: sendReadMarkItem, refuse: commitReadMarkItem },
 };

@@ -134,6 +134,18 @@ test("a read mark applies offline and is sent after a reconnect", async () => {
   expect(app.select(selectUnreadCount)).toBe(0);
 });
 
+test("a refused read mark leaves its messages read, so that it is not sent again", async () => {
+  const { app } = await startSignedInApp({
+    account: { messages: [buildMessage()] },
+    handlers: { "POST /threads/thread-1/read": () => createErrorResponse(404, "not_found") },
+  });
+
+  await app.dispatch(markThreadRead("thread-1"));
+  await app.waitFor(selectIsOutboxEmpty);
+
+  expect(app.select(selectUnreadCount)).toBe(0);
+});
+
 test("a compose draft survives a restart, and sending clears it", async () => {
   const { app } = await startSignedInApp({ isOnline: false });
   await app.dispatch(saveMessageDraft(MESSAGE));
