@@ -79,7 +79,7 @@ export default function InspectionsScreen() {
             value={listName}
             onChange={setListName}
           />
-          <ChipRow>
+          <ChipRow isScrollable>
             <FilterChip
               title="Agency"
               options={agencyOptions}

@@ -71,7 +71,7 @@ export default function ProjectsScreen({ navigation }) {
             value={searchText}
             onChangeText={setSearchText}
           />
-          <ChipRow>
+          <ChipRow isScrollable>
             <FilterChip
               title="Agency"
               options={agencyOptions}

@@ -73,9 +73,11 @@ export default function ThreadScreen({ route }) {
     <Screen header={header} footer={renderFooter()}>
       <OfflineBanner />
       {isRecordNoticeShown && (
-        <Notice message="Messages here go on the permit record." style={styles.notice} />
+        <Notice isFixed message="Messages here go on the permit record." style={styles.notice} />
       )}
-      {errorMessage && <Notice tone="danger" message={errorMessage} style={styles.notice} />}
+      {errorMessage && (
+        <Notice isFixed tone="danger" message={errorMessage} style={styles.notice} />
+      )}
       {messages.length > 0 ? (
         <MessageList
           key={threadId}

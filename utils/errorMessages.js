@@ -2,6 +2,8 @@ const DEFAULT_MESSAGE = "Something went wrong. Try again.";
 const DEFAULT_FIELD_MESSAGE = "Check this and try again.";
 const LINK_FAILED_MESSAGE = "The agency sign-in didn’t go through. Try linking again.";
 
+const SERVER_ERROR_MESSAGE = "Greentag is having trouble right now. Try again in a moment.";
+
 const MESSAGES = {
   offline: "You’re offline. Check your connection and try again.",
   timeout: "The connection timed out. Check your signal and try again.",
@@ -10,8 +12,9 @@ const MESSAGES = {
   validation_failed: "Some details aren’t right. Check them and try again.",
   payload_too_large: "That’s too large to send. Photos can be up to 15 MB.",
   rate_limited: "Too many tries. Wait a few minutes and try again.",
-  server_error: "Greentag is having trouble right now. Try again in a moment.",
-  service_unavailable: "Greentag is having trouble right now. Try again in a moment.",
+  internal_error: SERVER_ERROR_MESSAGE,
+  server_error: SERVER_ERROR_MESSAGE,
+  service_unavailable: SERVER_ERROR_MESSAGE,
 
   invalid_code: "That code is wrong or has expired. Check it, or send a new one.",
   profile_required: "Enter your name to finish signing up.",

@@ -69,7 +69,8 @@ export function getStatusSummary(graph, { now, isOnline }) {
 
 /**
  * Returns the sentence for an availability of getCancelAvailability or getRescheduleAvailability,
- * or null when it is inapplicable. action is "cancel" or "reschedule".
+ * or null when it is inapplicable. action is "cancel" or "reschedule"; while both are allowed, it
+ * may be "reschedule or cancel".
  */
 export function describeAvailability(action, { state, deadlineAt }, agency) {
   const deadlineText = deadlineAt && formatDateTime(deadlineAt, agency.timezone);

@@ -4,10 +4,12 @@ import {
   getAccessRefusalMessage,
   getFreshnessLabel,
   getLinkState,
+  needsRelink,
 } from "../../utils/agencyLinkStatus";
 import Notice from "../ui/Notice";
+import AgencyLinkNotice from "./AgencyLinkNotice";
 
-/** A notice for each agency whose projects are still being imported or are out of date. */
+/** A notice for each agency whose projects are being imported, out of date or paused. */
 export default function AgencyNotices() {
   const now = useNow();
 
@@ -24,6 +26,6 @@ export default function AgencyNotices() {
       const message = `${agency.name} isn’t responding. ${getFreshnessLabel(link, now)}. We’ll keep trying.`;
       return <Notice key={link.id} tone="warning" message={message} />;
     }
-    return null;
+    return needsRelink(link) && <AgencyLinkNotice key={link.id} agency={agency} link={link} />;
   });
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAgencyLinking } from "../../hooks/useAgencyLinking";
 import { useAgencyUnlinking } from "../../hooks/useAgencyUnlinking";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { useNow } from "../../hooks/useNow";
 import { SPACING } from "../../styles";
 import { getFreshnessLabel, getLinkDisplay, needsRelink } from "../../utils/agencyLinkStatus";
@@ -16,6 +17,7 @@ import TitleRow from "../ui/TitleRow";
 /** A linked agency with its status and freshness, Unlink, and Re-link when that is needed. */
 export default function LinkedAgencyCard({ agency, link }) {
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const linking = useAgencyLinking();
   const unlinking = useAgencyUnlinking(agency);
   const errorMessage = unlinking.error ? getErrorMessage(unlinking.error) : linking.errorMessage;
@@ -26,7 +28,7 @@ export default function LinkedAgencyCard({ agency, link }) {
         <TitleRow title={agency.name}>
           <Badge {...getLinkDisplay(link)} />
         </TitleRow>
-        <View style={styles.details}>
+        <View style={hasLargeText ? styles.stackedDetails : styles.details}>
           <AppText variant="caption" color="textSecondary" style={styles.caption}>
             {`${agency.jurisdiction}\n${getFreshnessLabel(link, now)}`}
           </AppText>
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     marginBottom: -SPACING.xs,
   },
-  caption: { flex: 1 },
+  stackedDetails: { alignItems: "flex-start" },
+  caption: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { SPACING, useTheme } from "../../styles";
 import FieldError from "../Form/FieldError";
 import AppText from "../ui/AppText";
@@ -15,6 +16,7 @@ export default function SupportedAgencyCard({
   onLink,
 }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card
@@ -24,7 +26,7 @@ export default function SupportedAgencyCard({
       onPress={() => onLink(agency.id)}
     >
       <View style={styles.row}>
-        <IconCircle icon="business" size={40} />
+        {!hasLargeText && <IconCircle icon="business" size={40} />}
         <View style={styles.texts}>
           <AppText variant="heading">{agency.name}</AppText>
           <AppText variant="caption" color="textSecondary">

@@ -29,6 +29,6 @@ export default function Field({ label, accessory, hint, error, style, children }
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  labelRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  label: { flex: 1 },
+  labelRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

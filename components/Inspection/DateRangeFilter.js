@@ -31,7 +31,7 @@ function DateRangeSheet({ value, isUpcoming, today, onSelect, onClose }) {
         />
       }
     >
-      <ChipRow>
+      <ChipRow isScrollable>
         {PRESET_RANGES.map((range) => (
           <Chip
             key={range?.preset ?? "any"}

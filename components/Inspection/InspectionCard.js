@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { SPACING } from "../../styles";
 import { formatRelativeDate } from "../../utils/dates";
 import { getRefusalMessage } from "../../utils/errorMessages";
@@ -34,6 +35,7 @@ function getCaption({ inspection, agency, project, permit }) {
  * inside a project. permit adds its number where no address does. onPress gets the inspection.
  */
 function InspectionCard({ inspection, agency, project, permit, today, onPress, style }) {
+  const hasLargeText = useHasLargeText();
   const date = getInspectionDate(inspection, agency);
   const title = getInspectionTitle(inspection);
   const caption = getCaption({ inspection, agency, project, permit });
@@ -54,7 +56,7 @@ function InspectionCard({ inspection, agency, project, permit, today, onPress, s
       tone={refusalMessage ? "danger" : undefined}
       accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
       onPress={() => onPress(inspection)}
-      style={[styles.card, style]}
+      style={[styles.card, hasLargeText && styles.tallCard, style]}
     >
       <DateTile date={date} today={today} isOnTint={Boolean(refusalMessage)} />
       <View style={styles.content}>
@@ -90,5 +92,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  tallCard: { alignItems: "flex-start" },
   content: { flex: 1, gap: 2 },
 });

@@ -13,7 +13,7 @@ const MAIN_BUTTONS = {
 export default function InspectionFooter({ mainAction, feedback, onPress, onDismissFeedback }) {
   return (
     <Footer>
-      {feedback && <Notice {...feedback} actionLabel="OK" onAction={onDismissFeedback} />}
+      {feedback && <Notice isFixed {...feedback} actionLabel="OK" onAction={onDismissFeedback} />}
       {mainAction && <Button {...MAIN_BUTTONS[mainAction]} onPress={onPress} />}
     </Footer>
   );

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { SPACING, useTheme } from "../../styles";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
@@ -9,11 +10,12 @@ import Icon from "../ui/Icon";
 export default function StatusCard({ summary }) {
   const { label, icon, tone, subtitle, messages, footnote } = summary;
   const { tones } = useTheme();
+  const hasLargeText = useHasLargeText();
   const isNeutral = tone === "neutral";
 
   return (
     <Card tone={isNeutral ? undefined : tone} aria-live="polite">
-      <View style={styles.row}>
+      <View style={!hasLargeText && styles.row}>
         <Icon name={icon} size={38} style={{ color: tones[tone].text }} />
         <View style={styles.titles}>
           <AppText variant="title" color={isNeutral ? "text" : tone} role="heading">
@@ -40,5 +42,5 @@ export default function StatusCard({ summary }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  titles: { flex: 1 },
+  titles: { flexShrink: 1 },
 });

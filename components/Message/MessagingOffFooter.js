@@ -9,7 +9,7 @@ export default function MessagingOffFooter({ agency }) {
 
   return (
     <Footer>
-      <Notice tone="neutral" message={`${agency.name} doesn’t take messages in the app.`} />
+      <Notice isFixed tone="neutral" message={`${agency.name} doesn’t take messages in the app.`} />
       {agency.phone ? (
         <Button
           label={`Call ${agency.phone}`}

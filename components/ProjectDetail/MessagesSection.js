@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { useOpenThread } from "../../hooks/useOpenThread";
-import { LIST_CONTENT_STYLE } from "../../styles";
+import { LIST_CONTENT_STYLE, SPACING } from "../../styles";
 import RecipientSheet from "../Thread/RecipientSheet";
 import ThreadList from "../Thread/ThreadList";
 import Button from "../ui/Button";
@@ -57,5 +57,5 @@ export default function MessagesSection({ threadSummaries, writableGraphs }) {
 
 const styles = StyleSheet.create({
   centered: { alignItems: "center", justifyContent: "center" },
-  emptyState: { flexGrow: 0, paddingVertical: 0 },
+  emptyState: { flexGrow: 0, paddingVertical: SPACING.sm },
 });

@@ -15,9 +15,8 @@ import { getNextVisit, summarizeProject } from "../../utils/projectSummary";
 import InspectionCard from "../Inspection/InspectionCard";
 import PermitNotices from "../Permit/PermitNotices";
 import PermitProgressCard from "../Permit/PermitProgressCard";
-import AppText from "../ui/AppText";
-import Card from "../ui/Card";
 import LabelValueRow from "../ui/LabelValueRow";
+import Notice from "../ui/Notice";
 import SectionTitle from "../ui/SectionTitle";
 import SiteCard from "./SiteCard";
 
@@ -64,11 +63,7 @@ export default function OverviewSection({ projectGraph }) {
       {nextVisit ? (
         renderInspection(nextVisit.inspection)
       ) : (
-        <Card>
-          <AppText variant="bodySmall" color="textSecondary">
-            Nothing booked
-          </AppText>
-        </Card>
+        <Notice tone="neutral" icon="calendar-outline" message="Nothing booked" />
       )}
 
       <PermitProgressCard progress={progress}>

@@ -39,6 +39,7 @@ export default function BookingCalendarSheet({ calendar, days, value, onSelect, 
       onClose={onClose}
       footer={
         <Notice
+          isFixed
           tone={errorMessage ? "danger" : "primary"}
           message={errorMessage ?? "Shaded days are open."}
         />

@@ -10,7 +10,7 @@ import Notice from "../ui/Notice";
 export default function SubmitFooter({ label, blocker, errorMessage, isPending, onSubmit }) {
   return (
     <Footer>
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      {errorMessage ? <Notice isFixed tone="danger" message={errorMessage} /> : null}
       {blocker && !errorMessage && !isPending ? (
         <AppText
           variant="caption"

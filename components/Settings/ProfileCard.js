@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { SPACING } from "../../styles";
 import AppText from "../ui/AppText";
 import Button from "../ui/Button";
@@ -10,10 +11,11 @@ import ProfileSheet from "./ProfileSheet";
 
 export default function ProfileCard({ user }) {
   const [isEditing, setIsEditing] = useState(false);
+  const hasLargeText = useHasLargeText();
 
   return (
-    <Card style={styles.card}>
-      <IconCircle icon="person" size={48} />
+    <Card style={hasLargeText ? styles.stackedCard : styles.card}>
+      {!hasLargeText && <IconCircle icon="person" size={48} />}
       <View style={styles.texts}>
         <AppText variant="heading">{user.displayName}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -36,5 +38,6 @@ export default function ProfileCard({ user }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  texts: { flex: 1 },
+  stackedCard: { alignItems: "flex-start" },
+  texts: { flexGrow: 1, flexShrink: 1, maxWidth: "100%" },
 });

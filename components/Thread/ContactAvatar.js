@@ -1,3 +1,4 @@
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import IconCircle from "../ui/IconCircle";
 
 const ROLE_DISPLAYS = {
@@ -5,6 +6,7 @@ const ROLE_DISPLAYS = {
   contractor: { icon: "hammer", tone: "neutral" },
 };
 
+/** Gives its width to the text beside it when that text is large. */
 export default function ContactAvatar({ contact }) {
-  return <IconCircle {...ROLE_DISPLAYS[contact.role]} />;
+  return useHasLargeText() ? null : <IconCircle {...ROLE_DISPLAYS[contact.role]} />;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { Fragment, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../styles";
@@ -7,6 +7,7 @@ import { ROLE_LABELS } from "../../utils/threads";
 import SearchField from "../Form/SearchField";
 import BottomSheet from "../Modal/BottomSheet";
 import AppText from "../ui/AppText";
+import SectionTitle from "../ui/SectionTitle";
 import Touchable from "../ui/Touchable";
 import ContactAvatar from "./ContactAvatar";
 
@@ -46,21 +47,23 @@ export default function RecipientSheet({ title = "New message", threadGraphs, on
           onChangeText={setSearchText}
         />
       )}
-      {matches.slice(0, MAX_SHOWN_COUNT).map(({ thread, recipient, jobLabel }) => (
-        <Touchable
-          key={thread.id}
-          aria-label={`Message ${recipient.name}, ${ROLE_LABELS[recipient.role]}, ${jobLabel}`}
-          onPress={() => handleSelect(thread.id)}
-          style={styles.option}
-        >
-          <ContactAvatar contact={recipient} />
-          <View style={styles.texts}>
-            <AppText variant="heading">{recipient.name}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {`${ROLE_LABELS[recipient.role]} · ${jobLabel}`}
-            </AppText>
-          </View>
-        </Touchable>
+      {matches.slice(0, MAX_SHOWN_COUNT).map(({ thread, recipient, jobLabel }, index) => (
+        <Fragment key={thread.id}>
+          {jobLabel !== matches[index - 1]?.jobLabel && <SectionTitle title={jobLabel} />}
+          <Touchable
+            aria-label={`Message ${recipient.name}, ${ROLE_LABELS[recipient.role]}, ${jobLabel}`}
+            onPress={() => handleSelect(thread.id)}
+            style={styles.option}
+          >
+            <ContactAvatar contact={recipient} />
+            <View style={styles.texts}>
+              <AppText variant="heading">{recipient.name}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {ROLE_LABELS[recipient.role]}
+              </AppText>
+            </View>
+          </Touchable>
+        </Fragment>
       ))}
       {footnote && (
         <AppText variant="bodySmall" color="textSecondary" style={styles.footnote}>

@@ -6,6 +6,7 @@ import { ROLE_LABELS } from "../../utils/threads";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
 import Card from "../ui/Card";
+import TitleRow from "../ui/TitleRow";
 import ContactAvatar from "./ContactAvatar";
 import UnreadBadge from "./UnreadBadge";
 
@@ -39,14 +40,11 @@ function ThreadCard({ summary, timeLabel, isJobShown, onPress }) {
     >
       <ContactAvatar contact={recipient} />
       <View style={styles.texts}>
-        <View style={styles.row}>
-          <AppText variant="heading" numberOfLines={2} style={styles.rowText}>
-            {recipient.name}
-          </AppText>
+        <TitleRow title={recipient.name}>
           <AppText variant="caption" color={isUnread ? "primary" : "textSecondary"}>
             {timeLabel}
           </AppText>
-        </View>
+        </TitleRow>
         <AppText variant="caption" color="textSecondary">
           {subtitle}
         </AppText>

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { SPACING } from "../../styles";
 import Card from "../ui/Card";
 import Touchable from "../ui/Touchable";
 
 /** Card with two controls: leading and children form one button, and action goes below them. */
 export default function ActionCard({ accessibilityLabel, leading, action, onPress, children }) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Card style={styles.card}>
       <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
-        {leading}
+        {!hasLargeText && leading}
         <View style={styles.content}>{children}</View>
       </Touchable>
       {action}

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 
 import { ROUTES } from "../../constants/routes";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { useToday } from "../../hooks/useToday";
 import { SPACING } from "../../styles";
 import AppText from "../ui/AppText";
@@ -18,6 +19,7 @@ function getVisitText({ todayVisits, tomorrowVisits, isComplete }) {
 export default function TodayStrip() {
   const navigation = useNavigation();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const visitText = getVisitText(today);
   const attentionCount = today.isComplete ? today.attentionItems.length : 0;
   const attentionText =
@@ -30,12 +32,12 @@ export default function TodayStrip() {
       onPress={() => navigation.navigate(ROUTES.TODAY)}
       style={styles.strip}
     >
-      <Icon name="today" color="primary" />
+      {!hasLargeText && <Icon name="today" color="primary" />}
       <AppText variant="label" style={styles.text}>
         {visitText}
         {attentionText && (
           <>
-            {"  ·  "}
+            {hasLargeText ? "\n" : "  ·  "}
             <AppText variant="label" color="danger">
               {attentionText}
             </AppText>

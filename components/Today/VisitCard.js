@@ -46,7 +46,11 @@ function VisitCard({ visit: { inspection, permit, project, agency, today } }) {
         <InspectionStatusBadge inspection={inspection} />
       </TitleRow>
       <AppText variant="bodySmall">{projectTitle}</AppText>
-      {timeText ? <AppText variant="label">{timeText}</AppText> : null}
+      {timeText ? (
+        <AppText variant="label" color={arrivalLabel ? "primary" : "text"}>
+          {timeText}
+        </AppText>
+      ) : null}
       <AppText variant="caption" color="textSecondary">
         {caption}
       </AppText>

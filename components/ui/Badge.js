@@ -13,7 +13,7 @@ export default function Badge({ label, icon, tone = "neutral", style }) {
 
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
-      <Icon name={icon} size={14} style={contentStyle} />
+      <Icon name={icon} size={14} allowFontScaling style={contentStyle} />
       <AppText variant="badge" style={[styles.label, contentStyle]}>
         {label}
       </AppText>

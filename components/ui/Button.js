@@ -1,6 +1,7 @@
 import { ActivityIndicator } from "react-native";
 
-import { createThemedStyles, DISABLED_STYLE, useTheme } from "../../styles";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
+import { createThemedStyles, DISABLED_STYLE, MAX_BAR_FONT_SCALE, useTheme } from "../../styles";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -29,6 +30,7 @@ export default function Button({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasIcon = !useHasLargeText() && Boolean(icon);
   const color = CONTENT_COLORS[variant];
 
   return (
@@ -40,10 +42,11 @@ export default function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
-      {!isLoading && icon && <Icon name={icon} size={18} color={color} />}
+      {!isLoading && hasIcon && <Icon name={icon} size={18} color={color} />}
       <AppText
         variant={variant === "primary" ? "heading" : "label"}
         color={color}
+        maxFontSizeMultiplier={variant === "primary" ? MAX_BAR_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}
@@ -64,7 +67,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => {
       paddingVertical: spacing.sm,
       borderRadius: radius.card,
     },
-    primary: { minHeight: 52, paddingHorizontal: spacing.xl, backgroundColor: colors.primaryFill },
+    primary: { minHeight: 52, paddingHorizontal: spacing.lg, backgroundColor: colors.primaryFill },
     secondary: { ...outline, borderColor: colors.primaryBorder },
     danger: { ...outline, borderColor: colors.dangerBorder },
     label: { flexShrink: 1, textAlign: "center" },

@@ -1,9 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { MAX_BAR_FONT_SCALE } from "../../styles";
 import AppText from "./AppText";
 
 export default function HeaderTitle({ title, subtitle, variant }) {
+  // Four lines of large text would leave a small phone little room for content.
+  const subtitleLineCount = useHasLargeText() ? 1 : 2;
+
   return (
     <View style={styles.titles}>
       <AppText
@@ -18,7 +22,7 @@ export default function HeaderTitle({ title, subtitle, variant }) {
         <AppText
           variant="caption"
           color="textSecondary"
-          numberOfLines={2}
+          numberOfLines={subtitleLineCount}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {subtitle}

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACING, useTheme } from "../../styles";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
+
+/** An action that would leave the message less width than this goes below it. */
+const MIN_CONTENT_WIDTH = 160;
 
 const DEFAULT_ICONS = {
   neutral: "information-circle",
@@ -16,7 +20,8 @@ const DEFAULT_ICONS = {
 
 /**
  * Tinted message with an optional bold title and action. A danger notice is announced.
- * isFullWidth squares it off, for use directly under a header.
+ * isFullWidth squares it off, for use directly under a header. isFixed limits the text size of one
+ * that does not scroll.
  */
 export default function Notice({
   tone = "primary",
@@ -26,12 +31,14 @@ export default function Notice({
   actionLabel,
   onAction,
   isFullWidth = false,
+  isFixed = isFullWidth,
   style,
 }) {
   const { text, tint, border } = useTheme().tones[tone];
   const isError = tone === "danger";
   const textStyle = { color: text };
-  const maxFontScale = isFullWidth ? MAX_BAR_FONT_SCALE : undefined;
+  const maxFontScale = isFixed ? MAX_BAR_FONT_SCALE : undefined;
+  const isStacked = useHasLargeText() && !isFixed;
   useAnnouncement(isError ? message : null);
 
   return (
@@ -64,7 +71,11 @@ export default function Notice({
         </AppText>
       </View>
       {actionLabel ? (
-        <Touchable aria-label={actionLabel} onPress={onAction} style={styles.action}>
+        <Touchable
+          aria-label={actionLabel}
+          onPress={onAction}
+          style={isStacked ? styles.stackedAction : styles.action}
+        >
           <AppText
             maxFontSizeMultiplier={maxFontScale}
             variant="label"
@@ -81,15 +92,24 @@ export default function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,
     borderRadius: RADIUS.input,
   },
   fullWidth: { paddingHorizontal: SPACING.lg, borderWidth: 0, borderRadius: 0 },
-  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6, paddingVertical: 10 },
+  content: {
+    flexGrow: 1,
+    flexBasis: MIN_CONTENT_WIDTH,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 6,
+    paddingVertical: 10,
+  },
   text: { flexShrink: 1 },
-  action: { justifyContent: "center", maxWidth: "40%" },
+  action: { justifyContent: "center", marginLeft: "auto" },
+  stackedAction: { width: "100%", paddingBottom: SPACING.sm },
   actionLabel: { textAlign: "right", textDecorationLine: "underline" },
 });

@@ -1,8 +1,11 @@
 import { View } from "react-native";
 
-import { createThemedStyles, MAX_BAR_FONT_SCALE } from "../../styles";
+import { createThemedStyles } from "../../styles";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
+
+/** Keeps "Completed 100" on one line in half of a narrow phone. */
+const MAX_FONT_SCALE = 1.25;
 
 /** Single choice among options, `{ value, label }`. label names the group for screen readers. */
 export default function SegmentedControl({ label, options, value, onChange }) {
@@ -25,7 +28,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
               <AppText
                 variant="label"
                 color={isSelected ? "onFill" : "text"}
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}
@@ -44,7 +47,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radius.input,
   },
   selectedSegment: { backgroundColor: colors.primaryFill },

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: SPACING.sm,
-    rowGap: 2,
+    rowGap: SPACING.xs,
   },
   title: { flexShrink: 1 },
 });

@@ -35,7 +35,7 @@ describe("a booking", () => {
 
     expect(getButton("Reschedule")).toBeVisible();
     expect(getButton("Cancel inspection")).toBeVisible();
-    expect(screen.getByText("You can cancel until Thu, Mar 5, 8:00 AM PST.")).toBeVisible();
+    expect(screen.getByText("You can reschedule or cancel until Thu, Mar 5, 8:00 AM PST.")).toBeVisible();
   });
 
   test("inside the cutoff hides both, says when they closed and offers Call", async () => {
