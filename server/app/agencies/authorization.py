@@ -6,16 +6,16 @@ from urllib.parse import urlencode
 
 from sqlalchemy import delete
 
-from app.agencies.connections import build_client, build_oauth
+from app.agencies.connections import build_accela_app, build_oauth, build_tenant
 from app.agencies.links import activate_link
-from app.clients.accela import AccelaError, AuthorizationRefusedError
+from app.clients.accela import AccelaClient, AccelaError, AuthorizationRefusedError
 from app.clock import get_now
 from app.config import get_settings
 from app.errors import ApiError, NotFoundError, ValidationFailedError
 from app.extensions import db
 from app.models.agency import Agency, AgencyLink, LinkAuthorization
 from app.models.user import User
-from app.transactions import commit, release_connection
+from app.transactions import commit
 
 AUTHORIZATION_LIFETIME = timedelta(minutes=30)
 
@@ -90,9 +90,7 @@ def consume_authorization(user: User, state: str) -> tuple[Agency, str]:
 def complete_authorization(
     user: User, code: str, state: str, agency_name: str | None, environment: str | None
 ) -> AgencyLink:
-    user_id = user.id
     agency, code_verifier = consume_authorization(user, state)
-    release_connection()
     # The agency's sign-in page lets the user choose another agency or environment.
     for actual, expected in [
         (agency_name, agency.accela_name),
@@ -101,12 +99,15 @@ def complete_authorization(
         if actual and actual.upper() != expected:
             raise ApiError(400, "agency_mismatch", f"Sign-in was not for {expected}.")
 
+    oauth, tenant = build_oauth(agency), build_tenant(agency)
+    # Frees the transaction's connection for the calls. Reading a row would take one again.
+    db.session.rollback()
     try:
-        tokens = build_oauth(agency).exchange_code(code, code_verifier)
-        profile = build_client(agency, tokens.access_token).get_citizen_profile()
+        tokens = oauth.exchange_code(code, code_verifier)
+        client = AccelaClient(build_accela_app(), tenant, tokens.access_token)
+        profile = client.get_citizen_profile()
     except AuthorizationRefusedError:
         raise ApiError(400, "authorization_refused", "The agency refused code.") from None
     except AccelaError as error:
         raise ApiError(502, "agency_unavailable", str(error)) from error
-    user = db.session.get_one(User, user_id)
     return activate_link(user, agency, profile.external_id, tokens)

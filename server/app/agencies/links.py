@@ -22,7 +22,7 @@ from app.transactions import commit, enqueue_after_commit
 def activate_link(user: User, agency: Agency, contractor_id: str, tokens: Tokens) -> AgencyLink:
     """Store tokens on user's link to agency, creating the link if needed, and start its import."""
     with hold_lock(f"linking:{user.id}:{agency.id}"):
-        link = db.session.scalar(select(AgencyLink).filter_by(user=user, agency_id=agency.id))
+        link = db.session.scalar(select(AgencyLink).filter_by(user=user, agency=agency))
         if link and link.agency_contractor_id != contractor_id:
             # Another account at the agency must not inherit this one's permits or unsent writes.
             delete_link(link)
