@@ -23,6 +23,7 @@ import FakeSystemDialog from "./fakes/FakeSystemDialog";
 // Makes the browser's controls look and grow as they do on a phone.
 const CONTROL_CSS = `
   input, textarea { outline: none; }
+  input { text-overflow: ellipsis; }
   textarea { field-sizing: content; }
   div:has(> input[role="switch"]) > div:nth-child(2) { background: #fff !important; }
 `;

@@ -1,5 +1,3 @@
-/* global document, getComputedStyle */
-
 /**
  * Runs in the page. Returns a description of each visible control that lacks a role, a label or the
  * minimum touch size, and of each text that is wider than its box.

@@ -1,10 +1,9 @@
-/* global document, requestAnimationFrame */
 const path = require("node:path");
 const { VIEWPORTS, openPreview } = require("../scripts/browser");
 const { AppDriver } = require("./AppDriver");
 const { auditPage } = require("./auditPage");
 
-const STEP_TIMEOUT_MS = 20_000;
+const STEP_TIMEOUT_MS = 60_000;
 // Covers a sheet's fade and an animated scroll.
 const SETTLE_DELAY_MS = 400;
 const VARIANTS = [
@@ -67,7 +66,6 @@ async function captureScene({ name, fontScale, run }, { browser, stack, startTim
     await page.screenshot({ path: `${pathPrefix}.error.png` });
     return [error.message, ...errorMessages];
   } finally {
-    await page.unrouteAll({ behavior: "ignoreErrors" });
     await page.context().close();
   }
 }

@@ -1,12 +1,12 @@
 // npm run screenshots [-- <pattern>]: renders the scenes whose names match into screenshots/.
 const fs = require("node:fs");
-const os = require("node:os");
 const path = require("node:path");
 const { launchBrowser } = require("../scripts/browser");
 const { ROOT_DIRECTORY } = require("../scripts/paths");
 const { runScript } = require("../scripts/runScript");
 const { seedTestLogins } = require("../scripts/seed");
 const { startStack } = require("../scripts/stack/startStack");
+const { SAM_EMAIL } = require("./AppDriver");
 const { captureScene } = require("./captureScene");
 const { SCENES } = require("./scenes");
 const { exportPreview, servePreview } = require("./staticPreview");
@@ -14,7 +14,17 @@ const { exportPreview, servePreview } = require("./staticPreview");
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 // A Tuesday, 7:30 AM in Riverton.
 const START_TIME = "2027-03-02T15:30:00Z";
-const WORKER_COUNT = Math.min(os.availableParallelism(), 4);
+// After the times that the server stamps while it seeds.
+const APP_START_TIME = "2027-03-02T15:40:00Z";
+const WORKER_COUNT = 6;
+
+/** Seeds the test logins, and waits until a poll has read the inspector's reply to Sam. */
+async function seedStack(stack) {
+  await seedTestLogins(stack);
+  const session = await stack.signIn({ email: SAM_EMAIL });
+  await session.sendRequest("POST", "/sync/refresh");
+  await session.waitForEntity("messages", ({ body }) => body.startsWith("Both sides"));
+}
 
 function removeOldScreenshots(namePattern) {
   fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
@@ -52,11 +62,11 @@ runScript(async () => {
   let server;
   let browser;
   try {
-    await Promise.all([exportPreview(), seedTestLogins(stack)]);
+    await Promise.all([exportPreview(), seedStack(stack)]);
     server = await servePreview(stack);
     browser = await launchBrowser();
     removeOldScreenshots(namePattern);
-    const environment = { browser, stack, startTime: START_TIME, directory: OUTPUT_DIRECTORY };
+    const environment = { browser, stack, startTime: APP_START_TIME, directory: OUTPUT_DIRECTORY };
     const failedNames = await captureScenes(scenes, environment);
     if (failedNames.length > 0) throw new Error(`Scenes with problems: ${failedNames.join(", ")}`);
     console.log(`Saved ${scenes.length} scenes in screenshots/`);

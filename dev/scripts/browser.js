@@ -7,6 +7,7 @@ const BROWSER_ARGS = [
   "--disable-background-networking",
   "--disable-component-update",
   "--disable-sync",
+  "--disable-gpu",
 ];
 const VIEWPORTS = { regular: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
 // The first load waits for Metro to bundle the app.

@@ -1,4 +1,3 @@
-/* global window */
 const { randomUUID } = require("node:crypto");
 const { asSam, withExpiredLink, withScrollTo, withStaleAgency } = require("./steps");
 

@@ -1,11 +1,13 @@
 const RUNS_BY_NAME = {
-  ...require("./account"),
   ...require("./listStates"),
   ...require("./projects"),
   ...require("./inspections"),
   ...require("./requests"),
   ...require("./messages"),
   ...require("./longText"),
+  ...require("./account"),
+  // Last, because its import occupies the worker.
+  ...require("./largeAccount"),
 };
 
 const LARGE_TEXT_NAMES = [
@@ -31,12 +33,12 @@ const LARGE_TEXT_NAMES = [
 ];
 
 const SCENES = [
-  ...Object.entries(RUNS_BY_NAME).map(([name, run]) => ({ name, run, fontScale: 1 })),
   ...LARGE_TEXT_NAMES.map((name) => ({
     name: `${name}-text-200`,
     run: RUNS_BY_NAME[name],
     fontScale: 2,
   })),
+  ...Object.entries(RUNS_BY_NAME).map(([name, run]) => ({ name, run, fontScale: 1 })),
 ];
 
 module.exports = { SCENES };

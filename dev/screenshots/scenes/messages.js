@@ -1,4 +1,3 @@
-/* global document */
 const { asSam, withExpiredLink, withOffline } = require("./steps");
 
 function openThread(namePattern) {
@@ -89,7 +88,7 @@ module.exports = {
   },
   "thread-photos-and-failure": async (app) => {
     await sendPhotos(app);
-    await app.failRequests(/\/messages$/, 403, "forbidden");
+    await app.failRequests(/\/messages$/, 404, "not_found");
     await sendMessage(app, "Can you come before ten?");
     await app.waitForText("Not sent");
   },

@@ -1,8 +1,7 @@
-/* global localStorage, window */
 const { asSam, withExpiredLink, withOffline } = require("./steps");
 
 const FAILED_ADDRESS = "418 Alder St";
-const BOOKED_ADDRESS = "2207 Quarry Rd, Lot 4";
+const BOOKED_ADDRESS = "2207 Quarry Rd Lot 4";
 const HELD_ADDRESS = "1520 N Mesa Blvd";
 const UNISSUED_ADDRESS = "877 Bellamy Ave";
 
@@ -20,10 +19,12 @@ function withLocationPermission(permission, scene) {
 }
 
 module.exports = {
-  "projects-500": async (app) => {
-    await app.signInAsNewContractor({ generate: { projectCount: 500, inspectionCount: 1500 } });
-    await app.getControl(/^Today: (?!Checking)/).waitFor();
-  },
+  "projects-link-expired-rows": withExpiredLink(
+    asSam(async (app) => {
+      await app.tap(/^Agency:/);
+      await app.tap("City of Riverton", "radio");
+    }),
+  ),
   "projects-no-match": asSam((app) => app.fill("Search projects", "99 Nowhere", "searchbox")),
   "projects-agency-filter": asSam((app) => app.tap(/^Agency:/)),
   "projects-status-filter": asSam((app) => app.tap(/^Status:/)),
@@ -63,7 +64,7 @@ module.exports = {
   "project-inspections-empty": openProject(UNISSUED_ADDRESS, "inspections"),
   "project-contacts": openProject(FAILED_ADDRESS, "contacts"),
   "project-contacts-empty": openProject(UNISSUED_ADDRESS, "contacts"),
-  "project-contacts-calls-only": openProject("760 Foundry Ave, Suite 210", "contacts"),
+  "project-contacts-calls-only": openProject("760 Foundry Ave Suite 210", "contacts"),
   "project-messages": openProject(FAILED_ADDRESS, "messages"),
   "project-messages-empty": openProject(BOOKED_ADDRESS, "messages"),
   "project-nickname": async (app) => {

@@ -1,4 +1,11 @@
-const { asSam, fillRequestForm, withExpiredLink, withOffline, withScrollTo } = require("./steps");
+const {
+  asSam,
+  fillRequestForm,
+  waitForOpenDates,
+  withExpiredLink,
+  withOffline,
+  withScrollTo,
+} = require("./steps");
 
 const ADDRESS = "91 Harbor View Dr";
 
@@ -7,12 +14,16 @@ function withFilledForm(runSteps) {
   return asSam(async (app) => {
     await fillRequestForm(app);
     await runSteps(app);
+    await waitForOpenDates(app);
   });
 }
 
-const openReschedule = asSam((app) =>
-  app.openInspection({ type: "Insulation", status: "scheduled" }, "/reschedule"),
-);
+function openReschedule(type) {
+  return asSam(async (app) => {
+    await app.openInspection({ type, status: "scheduled" }, "/reschedule");
+    await waitForOpenDates(app);
+  });
+}
 
 module.exports = {
   request: asSam(fillRequestForm),
@@ -38,8 +49,6 @@ module.exports = {
     await app.tap("Request re-inspection");
   }),
 
-  reschedule: openReschedule,
-  "reschedule-past-cutoff": asSam((app) =>
-    app.openInspection({ type: "Rough plumbing", status: "scheduled" }, "/reschedule"),
-  ),
+  reschedule: openReschedule("Insulation"),
+  "reschedule-past-cutoff": openReschedule("Rough plumbing"),
 };

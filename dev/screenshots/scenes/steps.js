@@ -40,12 +40,17 @@ function withScrollTo(text, scene) {
   };
 }
 
+async function waitForOpenDates(app) {
+  await app.waitForText("More dates");
+  await app.getText("Checking open dates").waitFor({ state: "hidden" });
+}
+
 /** Opens a form for Drywall, with the first open day chosen. */
 async function fillRequestForm(app, address = "91 Harbor View Dr") {
   await app.openRequestForm(address, "Addition");
   await app.tap("Drywall", "checkbox");
   await app.tap("Wed, Mar 3, Open", "radio");
-  await app.getText("Checking open dates").waitFor({ state: "hidden" });
+  await waitForOpenDates(app);
 }
 
 const submitRequestForm = (app) => app.tap("Request for Wed, Mar 3");
@@ -54,6 +59,7 @@ module.exports = {
   asSam,
   fillRequestForm,
   submitRequestForm,
+  waitForOpenDates,
   withExpiredLink,
   withOffline,
   withScrollTo,
