@@ -4,6 +4,7 @@ import { isPermitBookable } from "./permitProgress";
 
 export const MAX_NOTES_LENGTH = 500;
 const MAX_NAME_LENGTH = 100;
+const MAX_PHONE_LENGTH = 50;
 const MIN_PHONE_DIGITS = 7;
 const MAX_PHONE_DIGITS = 15;
 const PHONE_EXTENSION_PATTERN = /(?:extension|ext\.?|x|#)\s*\d+\s*$/i;
@@ -18,7 +19,8 @@ export function isValidPhone(phone) {
   const number = (phone ?? "").replace(PHONE_EXTENSION_PATTERN, "");
   const digitCount = number.replace(/\D/g, "").length;
   const hasLetters = /[a-z]/i.test(number);
-  return !hasLetters && digitCount >= MIN_PHONE_DIGITS && digitCount <= MAX_PHONE_DIGITS;
+  const hasValidDigitCount = digitCount >= MIN_PHONE_DIGITS && digitCount <= MAX_PHONE_DIGITS;
+  return hasValidDigitCount && !hasLetters && countCharacters(phone) <= MAX_PHONE_LENGTH;
 }
 
 /** Returns the error code for requesting type on permit. The request with id is no duplicate. */
