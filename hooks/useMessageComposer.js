@@ -5,12 +5,13 @@ import { useServices } from "../context/ServicesContext";
 import { sendMessage } from "../context/store/thunks/messages";
 import { pickPhotos } from "../context/store/thunks/photos";
 import { getErrorMessage, getFieldErrorMessage } from "../utils/errorMessages";
-import { isPhotoWithinLimits, MAX_MESSAGE_LENGTH, MAX_PHOTO_COUNT } from "../utils/messages";
+import { MAX_MESSAGE_LENGTH, MAX_PHOTO_COUNT } from "../utils/messages";
 import { countCharacters } from "../utils/requestValidation";
 import { EMPTY_DRAFT, useMessageDraft } from "./useMessageDraft";
 
 const OVERSIZED_PHOTO_MESSAGE =
   "A photo was left out. Photos can be up to 15 MB and 50 megapixels.";
+const SAVE_FAILED_MESSAGE = "This draft couldn’t be saved. Check that this phone has free storage.";
 
 function hasContent({ body, photos }) {
   return body.trim() !== "" || photos.length > 0;
@@ -20,10 +21,11 @@ function hasContent({ body, photos }) {
 export function useMessageComposer(threadId) {
   const dispatch = useDispatch();
   const services = useServices();
-  const { draft, updateDraft, flushDraft } = useMessageDraft(threadId);
+  const { draft, updateDraft, flushDraft, hasSaveFailed } = useMessageDraft(threadId);
   const [actionError, setActionError] = useState(null);
   const characterCount = countCharacters(draft.body);
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
+  const saveError = hasSaveFailed ? SAVE_FAILED_MESSAGE : null;
 
   function setBody(body) {
     setActionError(null);
@@ -40,14 +42,10 @@ export function useMessageComposer(threadId) {
     if (shouldOpen) await services.systemSettings.open();
   }
 
-  async function attachPhotos(pickedPhotos) {
-    const acceptedPhotos = pickedPhotos.filter(isPhotoWithinLimits);
-    updateDraft(({ photos }) => ({ photos: [...photos, ...acceptedPhotos] }));
+  function attachPhotos(pickedPhotos, hasOversized) {
+    updateDraft(({ photos }) => ({ photos: [...photos, ...pickedPhotos] }));
     flushDraft();
-
-    const oversizedPhotos = pickedPhotos.filter((photo) => !isPhotoWithinLimits(photo));
-    setActionError(oversizedPhotos.length > 0 ? OVERSIZED_PHOTO_MESSAGE : null);
-    await Promise.all(oversizedPhotos.map(services.photos.remove));
+    setActionError(hasOversized ? OVERSIZED_PHOTO_MESSAGE : null);
   }
 
   async function addPhotos(source) {
@@ -59,8 +57,11 @@ export function useMessageComposer(threadId) {
     // Android may end the app's process while the camera is open.
     flushDraft();
     try {
-      const { photos, isDenied } = await dispatch(pickPhotos({ threadId, source, limit }));
-      await (isDenied ? offerCameraSettings() : attachPhotos(photos));
+      const { photos, isDenied, hasOversized } = await dispatch(
+        pickPhotos({ threadId, source, limit }),
+      );
+      if (isDenied) await offerCameraSettings();
+      else attachPhotos(photos, hasOversized);
     } catch {
       setActionError(getErrorMessage({ code: "invalid_image" }));
     }
@@ -98,7 +99,7 @@ export function useMessageComposer(threadId) {
     photos: draft.photos,
     characterCount,
     canSend: hasContent(draft) && !isTooLong,
-    errorMessage: isTooLong ? getFieldErrorMessage("body", "too_long") : actionError,
+    errorMessage: isTooLong ? getFieldErrorMessage("body", "too_long") : (actionError ?? saveError),
     setBody,
     addPhotos,
     removePhoto,

@@ -5,13 +5,14 @@ import { useServices } from "../context/ServicesContext";
 import { selectCurrentUser } from "../context/store/selectors/session";
 import {
   discardInspection,
+  saveDraft,
   submitInspectionRequests,
 } from "../context/store/thunks/inspectionRequests";
 import { getEarliestDate } from "../utils/agencyCalendar";
 import { isDraft } from "../utils/inspectionStatus";
 import { checkRequestForm, getInitialValues, sortTypes } from "../utils/requestForm";
+import { useAutosave } from "./useAutosave";
 import { useAvailableDates } from "./useAvailableDates";
-import { useRequestDraft } from "./useRequestDraft";
 
 /** State and actions of the request form, for the route's params on the project of projectGraph. */
 export function useRequestForm(projectGraph, params) {
@@ -24,7 +25,7 @@ export function useRequestForm(projectGraph, params) {
     getInitialValues(params, projectGraph, user),
   );
   const [isEdited, setIsEdited] = useState(false);
-  const { scheduleDraft, flushDraft, hasSaveFailed } = useRequestDraft(id);
+  const { scheduleSave, flushSave, hasSaveFailed } = useAutosave();
   const { permitId, types } = enteredValues;
   const { calendar, availabilityStatus, recheckDate } = useAvailableDates({
     agency,
@@ -42,7 +43,7 @@ export function useRequestForm(projectGraph, params) {
     const nextValues = { ...values, ...changes };
     setEnteredValues(nextValues);
     setIsEdited(true);
-    scheduleDraft(nextValues);
+    scheduleSave(saveDraft({ ...nextValues, id, type: nextValues.types[0] ?? null }));
   }
 
   /** Choosing the first permit is not yet worth a draft. */
@@ -60,7 +61,7 @@ export function useRequestForm(projectGraph, params) {
   async function submitRequests() {
     // Pins a suggested date, so that the check below cannot move it.
     setEnteredValues(values);
-    await flushDraft();
+    await flushSave();
     if (!(await recheckDate(values.preferredDate))) {
       haptics.notifyError();
       return null;
@@ -76,7 +77,7 @@ export function useRequestForm(projectGraph, params) {
   }
 
   async function discardRequest() {
-    await flushDraft();
+    await flushSave();
     await dispatch(discardInspection(id));
   }
 
@@ -89,7 +90,7 @@ export function useRequestForm(projectGraph, params) {
     ...(permit && checkRequestForm(id, values, { ...calendar, permit, inspections })),
     savedRequest,
     otherDraft: params.draftId || isEdited ? undefined : projectGraph.inspections.find(isDraft),
-    // A queued request keeps its place in the outbox, so edits to it are not stored as a draft.
+    // A queued request keeps its position in the outbox, so edits to it are not stored as a draft.
     hasUnsavedEdits: hasSaveFailed || (isEdited && savedRequest?.status === "requested"),
     changeValues,
     changePermit,

@@ -154,6 +154,16 @@ describe("drafts", () => {
     expect(screen.getByLabelText("Message")).toHaveDisplayValue("Half a thought");
   });
 
+  test("a draft that cannot be saved stays in the box, with an error", async () => {
+    const { services } = await renderThread();
+    await services.sqlite.closeConnections();
+
+    typeMessage("Half a thought");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/couldn’t be saved/);
+    expect(screen.getByLabelText("Message")).toHaveDisplayValue("Half a thought");
+  });
+
   test("a draft stays with its own thread", async () => {
     const app = await renderThread({ threads: [buildThread(), buildThread({ id: "thread-2" })] });
     typeMessage("For the first thread");

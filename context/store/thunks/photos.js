@@ -5,14 +5,24 @@ import { selectMessageDraft } from "../selectors/messages";
 import { createSessionThunk } from "../userSession";
 import { saveMessageDraft } from "./messages";
 
+/** Deletes the files of the oversized `photos`, and resolves with the other photos. */
+async function removeOversizedPhotos(services, photos) {
+  const oversizedPhotos = photos.filter((photo) => !isPhotoWithinLimits(photo));
+  await removePhotos(services, oversizedPhotos);
+  return photos.filter(isPhotoWithinLimits);
+}
+
 /**
- * Opens the camera or the library for `threadId`, and resolves as Photos.pick does. Android may end
- * the app's process meanwhile, so `threadId` is persisted first, for recoverPickedPhotos.
+ * Opens the camera or the library for `threadId`. Resolves with `{ photos, isDenied, hasOversized }`;
+ * `photos` are those within the limits. Android may end the app's process meanwhile, so `threadId`
+ * is persisted first, for recoverPickedPhotos.
  */
 export function pickPhotos({ threadId, source, limit }) {
   return createSessionThunk(async ({ services, session }) => {
     await saveLookup(session, { id: LOOKUP_IDS.photoPickThreadId, value: threadId });
-    return services.photos.pick({ source, limit });
+    const { photos: pickedPhotos, isDenied } = await services.photos.pick({ source, limit });
+    const photos = await removeOversizedPhotos(services, pickedPhotos);
+    return { photos, isDenied, hasOversized: photos.length < pickedPhotos.length };
   });
 }
 
@@ -28,11 +38,10 @@ export function recoverPickedPhotos() {
     if (pickedPhotos.length === 0) {
       return null;
     }
+    const acceptedPhotos = await removeOversizedPhotos(services, pickedPhotos);
     const { body = "", photos: draftPhotos = [] } = selectMessageDraft(getState(), threadId) ?? {};
-    const photos = [...draftPhotos, ...pickedPhotos.filter(isPhotoWithinLimits)];
+    const photos = [...draftPhotos, ...acceptedPhotos];
     await dispatch(saveMessageDraft({ threadId, body, photos }));
-    const oversizedPhotos = pickedPhotos.filter((photo) => !isPhotoWithinLimits(photo));
-    await removePhotos(services, oversizedPhotos);
     return threadId;
   });
 }
