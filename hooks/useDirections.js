@@ -1,12 +1,13 @@
 import { useCallback } from "react";
 
 import { useServices } from "../context/ServicesContext";
-import { getFullAddress } from "../utils/projectSummary";
+import { getFullAddress, hasCoordinates } from "../utils/projectSummary";
 
 /** Returns the project's address, else its "lat,lng", else null. */
 function getDestination(project) {
-  const hasCoordinates = Number.isFinite(project.lat) && Number.isFinite(project.lng);
-  return getFullAddress(project) ?? (hasCoordinates ? `${project.lat},${project.lng}` : null);
+  return (
+    getFullAddress(project) ?? (hasCoordinates(project) ? `${project.lat},${project.lng}` : null)
+  );
 }
 
 function hasDirections(project) {

@@ -54,13 +54,12 @@ export function useInspectionDetail(graph, batchIds = []) {
     ),
   );
   const attemptIndex = attempts.indexOf(inspection);
-  const availability =
-    link && needsRelink(link)
-      ? EXPIRED_LINK_AVAILABILITY
-      : {
-          cancel: getCancelAvailability(inspection, now),
-          reschedule: getRescheduleAvailability(inspection, now),
-        };
+  const availability = needsRelink(link)
+    ? EXPIRED_LINK_AVAILABILITY
+    : {
+        cancel: getCancelAvailability(inspection, now),
+        reschedule: getRescheduleAvailability(inspection, now),
+      };
 
   return {
     today,

@@ -6,7 +6,7 @@ import { sendMessage } from "../context/store/thunks/messages";
 import { pickPhotos } from "../context/store/thunks/photos";
 import { getErrorMessage, getFieldErrorMessage } from "../utils/errorMessages";
 import { MAX_MESSAGE_LENGTH, MAX_PHOTO_COUNT } from "../utils/messages";
-import { countCharacters } from "../utils/requestValidation";
+import { countCharacters } from "../utils/textValidation";
 import { EMPTY_DRAFT, useMessageDraft } from "./useMessageDraft";
 
 const OVERSIZED_PHOTO_MESSAGE =

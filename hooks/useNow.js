@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from "react";
 
 import { useServices } from "../context/ServicesContext";
+import { MINUTE_MS } from "../utils/dates";
 
-const MINUTE_MS = 60_000;
 const CHECK_INTERVAL_MS = 5_000;
 
 function subscribeToClock(onChange) {

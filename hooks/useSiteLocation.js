@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { useServices } from "../context/ServicesContext";
+import { ignoreError } from "../context/store/promises";
 import { selectProjectCoordinates, selectRouteInfo } from "../context/store/selectors/projects";
 import { selectIsOnline } from "../context/store/selectors/session";
 import { geocodeProject, loadRoute } from "../context/store/thunks/projects";
@@ -20,7 +21,7 @@ function useProjectCoordinates({ id, address }, isOnline) {
 
   useEffect(() => {
     // An address that cannot be geocoded is shown without a map, and Directions still works.
-    if (needsGeocoding) dispatch(geocodeProject(id)).catch(() => {});
+    if (needsGeocoding) dispatch(geocodeProject(id)).catch(ignoreError);
   }, [dispatch, id, needsGeocoding]);
 
   return coordinates;
@@ -49,7 +50,7 @@ function useDevicePosition() {
   };
 }
 
-/** Returns the RouteInfo from origin. A recent cached one stands in while the request is pending. */
+/** Returns the RouteInfo from origin. A recent cached one is used while the request is pending. */
 function useRouteInfo(projectId, origin, isOnline) {
   const dispatch = useDispatch();
   const now = useNow();

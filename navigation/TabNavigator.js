@@ -10,11 +10,11 @@ import InspectionsScreen from "../screens/InspectionsScreen";
 import MessagesScreen from "../screens/MessagesScreen";
 import ProjectsScreen from "../screens/ProjectsScreen";
 import { useTheme } from "../styles";
+import { formatUnreadCount } from "../utils/threads";
 
 const Tab = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 56;
-const MAX_BADGE_COUNT = 99;
 
 function createTabOptions(label, icon) {
   return {
@@ -28,7 +28,7 @@ function createTabOptions(label, icon) {
 function createUnreadOptions(unreadCount) {
   if (unreadCount === 0) return {};
   return {
-    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarBadge: formatUnreadCount(unreadCount),
     tabBarAccessibilityLabel: `Messages, ${unreadCount} unread`,
   };
 }

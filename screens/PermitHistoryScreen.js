@@ -53,7 +53,7 @@ function PermitHistory({ history, navigation }) {
   const tiles = GROUPS.map((group) => ({ ...group, count: groups[group.value].length }));
   const selectedTile =
     tiles.find(({ value, count }) => (chosenValue ? value === chosenValue : count > 0)) ?? tiles[0];
-  const isBookable = isPermitBookable(permit) && !(link && needsRelink(link));
+  const isBookable = isPermitBookable(permit) && !needsRelink(link);
   const sectionProps = { agency, today, onPress: openInspection };
 
   function openForm(type) {

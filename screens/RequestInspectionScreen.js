@@ -20,8 +20,8 @@ import { needsRelink } from "../utils/agencyLinkStatus";
 import { formatDate } from "../utils/dates";
 import { getErrorMessage } from "../utils/errorMessages";
 import { getInspectionTitle, isDraft } from "../utils/inspectionStatus";
+import { sortPermits } from "../utils/projectOverview";
 import { getProjectTitle } from "../utils/projectSummary";
-import { sortPermits } from "../utils/requestForm";
 
 const TITLE = "Request inspection";
 
@@ -95,7 +95,7 @@ function RequestForm({ projectGraph, params, navigation }) {
   const footer = form.permit && (
     <SubmitFooter
       label={getSubmitLabel(form.values)}
-      blocker={link && needsRelink(link) ? `Re-link ${agency.name} to book` : form.blocker}
+      blocker={needsRelink(link) ? `Re-link ${agency.name} to book` : form.blocker}
       errorMessage={error && getErrorMessage(error)}
       isPending={submission.isPending}
       onSubmit={submission.run}

@@ -63,7 +63,7 @@ function RescheduleForm({ graph, onDone }) {
       label={
         values.preferredDate ? `Move to ${formatDate(values.preferredDate)}` : "Move inspection"
       }
-      blocker={link && needsRelink(link) ? `Re-link ${agency.name} to reschedule` : form.blocker}
+      blocker={needsRelink(link) ? `Re-link ${agency.name} to reschedule` : form.blocker}
       errorMessage={submission.error && getErrorMessage(submission.error)}
       isPending={submission.isPending}
       onSubmit={submission.run}

@@ -17,6 +17,7 @@ import { useIsKeyboardVisible } from "../hooks/useIsKeyboardVisible";
 import { usePhoneCall } from "../hooks/usePhoneCall";
 import { useThread } from "../hooks/useThread";
 import { LIST_CONTENT_STYLE, SPACING } from "../styles";
+import { needsRelink } from "../utils/agencyLinkStatus";
 import { getContactPhone, ROLE_LABELS } from "../utils/threads";
 
 export default function ThreadScreen({ route }) {
@@ -41,7 +42,7 @@ export default function ThreadScreen({ route }) {
     if (!isWritable) {
       return <MessagingOffFooter agency={agency} />;
     }
-    if (link?.status !== "active") {
+    if (needsRelink(link)) {
       return (
         <Footer>
           <AgencyLinkNotice agency={agency} link={link} />

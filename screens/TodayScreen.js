@@ -4,16 +4,14 @@ import AttentionCard from "../components/Today/AttentionCard";
 import VisitCard from "../components/Today/VisitCard";
 import DetailHeader from "../components/ui/DetailHeader";
 import EmptyState from "../components/ui/EmptyState";
-import ErrorState from "../components/ui/ErrorState";
+import FirstLoadState from "../components/ui/FirstLoadState";
 import OfflineBanner from "../components/ui/OfflineBanner";
 import Screen from "../components/ui/Screen";
 import SectionTitle from "../components/ui/SectionTitle";
-import SkeletonList from "../components/ui/SkeletonList";
 import SyncErrorBanner from "../components/ui/SyncErrorBanner";
 import { useSyncStatus } from "../hooks/useSyncStatus";
 import { useToday } from "../hooks/useToday";
 import { LIST_CONTENT_STYLE } from "../styles";
-import { getErrorMessage } from "../utils/errorMessages";
 
 function listSectionRows(sectionTitle, items) {
   return items.length > 0 ? [{ key: sectionTitle, sectionTitle }, ...items] : [];
@@ -24,14 +22,9 @@ function renderRow({ item }) {
   return item.kind ? <AttentionCard item={item} /> : <VisitCard visit={item} />;
 }
 
-function NoRows({ syncStatus: { isFirstLoad, syncError, refresh } }) {
-  if (isFirstLoad && syncError) {
-    const message = getErrorMessage(syncError);
-    return <ErrorState title="Couldn’t load your day" message={message} onRetry={refresh} />;
-  }
-  return isFirstLoad ? (
-    <SkeletonList label="Loading today" />
-  ) : (
+function NoRows({ syncStatus }) {
+  if (syncStatus.isFirstLoad) return <FirstLoadState noun="day" syncStatus={syncStatus} />;
+  return (
     <EmptyState
       icon="checkmark-done"
       tone="success"

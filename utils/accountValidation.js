@@ -1,4 +1,4 @@
-import { countCharacters, isValidPhone } from "./requestValidation";
+import { getRequiredTextErrorCode, isValidPhone } from "./textValidation";
 
 const SIGN_IN_CODE_LENGTH = 6;
 const MAX_DISPLAY_NAME_LENGTH = 80;
@@ -29,10 +29,9 @@ export function validateCode({ code }) {
 }
 
 export function validateProfile({ displayName, phone }) {
-  const nameLength = countCharacters(displayName);
+  const nameErrorCode = getRequiredTextErrorCode(displayName, MAX_DISPLAY_NAME_LENGTH);
   const errorCodes = {};
-  if (nameLength === 0) errorCodes.displayName = "required";
-  if (nameLength > MAX_DISPLAY_NAME_LENGTH) errorCodes.displayName = "too_long";
+  if (nameErrorCode) errorCodes.displayName = nameErrorCode;
   if (phone.trim() && !isValidPhone(phone)) errorCodes.phone = "invalid_phone";
   return errorCodes;
 }

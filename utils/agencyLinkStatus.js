@@ -9,9 +9,12 @@ const LINK_STATE_DISPLAYS = {
   revoked: { label: "Revoked", icon: "alert-circle", tone: "danger" },
 };
 
-/** True when the link gets no new data and allows no writes until the user signs in again. */
+/**
+ * True when the link gets no new data and allows no writes until the user signs in again. link is
+ * undefined while only its agency has synced.
+ */
 export function needsRelink(link) {
-  return link.status !== "active";
+  return link !== undefined && link.status !== "active";
 }
 
 /** Returns "linked", "importing", "stale", "refused", "expired" or "revoked". */

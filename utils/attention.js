@@ -3,7 +3,7 @@ import { addDays, formatInlineDate, getLocalDate } from "./dates";
 import { getRefusalMessage } from "./errorMessages";
 import { isOverdue } from "./inspectionGroups";
 import { getInspectionDate, getVisitBounds } from "./inspectionSchedule";
-import { isUnsent } from "./inspectionStatus";
+import { getCorrectionProgress, isUnsent } from "./inspectionStatus";
 import { EXPIRY_WARNING_DAYS, getPermitExpiry, isPermitBookable } from "./permitProgress";
 
 /**
@@ -14,10 +14,10 @@ import { EXPIRY_WARNING_DAYS, getPermitExpiry, isPermitBookable } from "./permit
  * @property {string} subtitle Names the job or the agency.
  * @property {string} message
  * @property {"reinspect" | "edit" | "send" | "call" | "book" | "open" | "relink"} action
- * @property {object} agency
- * @property {object} [project]
- * @property {object} [permit]
- * @property {object} [inspection]
+ * @property {import("../api/types").Agency} agency
+ * @property {import("../api/types").Project} [project]
+ * @property {import("../api/types").Permit} [permit]
+ * @property {import("../api/types").Inspection} [inspection]
  */
 
 /** Most urgent first. */
@@ -25,7 +25,7 @@ const ATTENTION_KINDS = ["refused", "unsent", "failed", "linkExpired", "overdue"
 const FINISHED_PERMIT_STATUSES = ["finaled", "closed"];
 
 /** Returns the project's title, or its permit numbers when it has no address or nickname. */
-function getJobName({ project, title, subtitle }) {
+function getProjectName({ project, title, subtitle }) {
   return project.address || project.nickname ? title : subtitle;
 }
 
@@ -33,7 +33,7 @@ function createInspectionItem(summary, inspection, fields) {
   const { project, agency } = summary;
   return {
     key: inspection.id,
-    subtitle: getJobName(summary),
+    subtitle: getProjectName(summary),
     project,
     agency,
     inspection,
@@ -46,10 +46,9 @@ function getDateText(inspection, agency, today) {
   return date ? formatInlineDate(date, today) : "an unknown date";
 }
 
-function getFailureMessage({ failedItems, fixedItems }) {
-  if (failedItems.length === 0) return "No re-inspection is booked.";
-  const fixedCount = failedItems.filter((item) => fixedItems.includes(item)).length;
-  return `${fixedCount} of ${failedItems.length} fixed. No re-inspection is booked.`;
+function getFailureMessage(inspection) {
+  const { items, label } = getCorrectionProgress(inspection);
+  return items.length > 0 ? `${label}. No re-inspection is booked.` : "No re-inspection is booked.";
 }
 
 /** A failure needs nothing more once it is booked again or its permit is finished. */

@@ -1,12 +1,8 @@
 import { getDayDifference, getLocalDate, toTimestamp } from "./dates";
 import { getInspectionDate, getVisitBounds, sortAttempts } from "./inspectionSchedule";
-import { isOpen, isUnsent } from "./inspectionStatus";
+import { isOpen, isScheduled, isUnsent } from "./inspectionStatus";
 
 const UPCOMING_DAY_COUNT = 7;
-
-function isScheduled(inspection) {
-  return inspection.status === "scheduled" && Boolean(inspection.scheduledAt);
-}
 
 function isUpcoming(inspection, agency, today) {
   if (!isScheduled(inspection)) return isOpen(inspection);

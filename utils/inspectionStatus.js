@@ -20,10 +20,16 @@ const RESULT_DISPLAYS = {
   none: { label: "No result", icon: "help-circle", tone: "neutral" },
 };
 
-const OPEN_STATUSES = ["requested", "scheduled", "in_progress"];
+const CHANGEABLE_STATUSES = ["requested", "scheduled"];
+const OPEN_STATUSES = [...CHANGEABLE_STATUSES, "in_progress"];
 
 export function isOpen(inspection) {
   return OPEN_STATUSES.includes(inspection.status);
+}
+
+/** True for a booking to which the agency has assigned a date. */
+export function isScheduled(inspection) {
+  return inspection.status === "scheduled" && Boolean(inspection.scheduledAt);
 }
 
 /** True for a request that the agency is not known to have. */
@@ -52,6 +58,13 @@ export function needsReinspection(inspection) {
   return inspection.status === "completed" && ["fail", "partial"].includes(inspection.result);
 }
 
+/** Returns the distinct failed items, and a label such as "1 of 2 fixed". */
+export function getCorrectionProgress({ failedItems, fixedItems }) {
+  const items = [...new Set(failedItems)];
+  const fixedCount = items.filter((item) => fixedItems.includes(item)).length;
+  return { items, label: `${fixedCount} of ${items.length} fixed` };
+}
+
 /** Returns the inspection's type. A draft can have several types, or none yet. */
 export function getInspectionTitle({ status, type, types }) {
   return (status === "draft" && types?.join(", ")) || type || "Inspection request";
@@ -72,7 +85,7 @@ export function getStatusDisplay(inspection) {
 
 function getAvailability(inspection, isPermitted, deadlineAt, now) {
   const isChangeable =
-    ["requested", "scheduled"].includes(inspection.status) &&
+    CHANGEABLE_STATUSES.includes(inspection.status) &&
     !isUnsent(inspection) &&
     !inspection.pendingAction;
   if (!isChangeable) return { state: "inapplicable", deadlineAt: null };
@@ -108,7 +121,7 @@ export function findOpenRequest(inspections, permitId, type) {
     (inspection) =>
       inspection.permitId === permitId &&
       inspection.type === type &&
-      ["requested", "scheduled"].includes(inspection.status),
+      CHANGEABLE_STATUSES.includes(inspection.status),
   );
 }
 

@@ -31,7 +31,11 @@ export function getFullAddress({ address, city, state, postalCode }) {
   return [address, city, region].filter(Boolean).join(", ");
 }
 
-/** Returns what identifies the job when its title does not: its address or its permit numbers. */
+export function hasCoordinates(project) {
+  return Number.isFinite(project.lat) && Number.isFinite(project.lng);
+}
+
+/** Returns what identifies the project when its title does not: its address or its permit numbers. */
 function getProjectSubtitle(project, permits) {
   if (!project.address) return permits.map(({ number }) => number).join(", ");
   return project.nickname ? project.address : null;

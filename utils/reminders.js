@@ -1,7 +1,7 @@
 import { getBookingDeadline } from "./agencyCalendar";
 import { formatDate, formatZonedTime, getLocalTimestamp, HOUR_MS, MINUTE_MS } from "./dates";
 import { getInspectionDate, getTimeLabel, getVisitBounds } from "./inspectionSchedule";
-import { isUnsent } from "./inspectionStatus";
+import { isScheduled, isUnsent } from "./inspectionStatus";
 import { getProjectTitle } from "./projectSummary";
 
 /** The second reminder also covers a request that is queued within the last hour. */
@@ -45,8 +45,7 @@ function createMorningReminder({ inspection, project, agency }) {
 function listInspectionReminders(entry) {
   const { inspection } = entry;
   if (isUnsent(inspection)) return listCutoffReminders(entry);
-  const isBooked = inspection.status === "scheduled" && inspection.scheduledAt;
-  return isBooked ? [createMorningReminder(entry)] : [];
+  return isScheduled(inspection) ? [createMorningReminder(entry)] : [];
 }
 
 /**

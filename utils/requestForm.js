@@ -15,7 +15,7 @@ const BLOCKERS = {
 };
 
 /** Returns the site contact and notes of the user's newest request among inspections. */
-function getRememberedValues(inspections, user) {
+function getPreviousValues(inspections, user) {
   const [newestRequest] = inspections
     .filter((inspection) => inspection.siteContactName && !isDraft(inspection))
     .sort((first, second) => toTimestamp(second.createdAt) - toTimestamp(first.createdAt));
@@ -53,17 +53,8 @@ export function getInitialValues(params, { permits, inspections }, user) {
     types: [earlierAttempt?.type ?? params.type].filter(Boolean),
     preferredDate: null,
     window: earlierAttempt?.window ?? "any",
-    ...getRememberedValues(inspections, user),
+    ...getPreviousValues(inspections, user),
   };
-}
-
-/** Returns permits with the bookable ones first. */
-export function sortPermits(permits) {
-  return [...permits].sort(
-    (first, second) =>
-      isPermitBookable(second) - isPermitBookable(first) ||
-      first.number.localeCompare(second.number),
-  );
 }
 
 /** Returns the allowed types, likeliest first: required, optional, already booked, then passed. */

@@ -13,6 +13,7 @@ import { createSearchKey } from "./search";
 
 export const ROLE_LABELS = { inspector: "Inspector", contractor: "Contractor" };
 
+const MAX_BADGE_COUNT = 99;
 const WEEKDAY_LABEL_DAY_COUNT = 6;
 
 /** Returns what identifies a thread's job: nickname, address and permit number, as far as known. */
@@ -58,6 +59,11 @@ export function summarizeThread(graph, messages, unreadCount, draft) {
     hasFailedMessage: messages.some(({ state }) => state === "failed"),
     isSending: lastMessage?.state === "sending",
   };
+}
+
+/** Returns the text of an unread badge: "3" or "99+". */
+export function formatUnreadCount(count) {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 /** Sorts summaries newest first, after those that hold only a draft. */

@@ -1,6 +1,6 @@
 import { useDirections } from "../../hooks/useDirections";
 import { useInspectorThread } from "../../hooks/useInspectorThread";
-import { isEditable } from "../../utils/inspectionStatus";
+import { isEditable, isScheduled } from "../../utils/inspectionStatus";
 import ButtonRow from "../ui/ButtonRow";
 
 /** The secondary actions of an inspection. Call stands in where the inspector cannot be messaged. */
@@ -14,7 +14,6 @@ export default function InspectionShortcuts({
   const { inspection, project } = graph;
   const { hasThread, openInspectorThread } = useInspectorThread(inspection);
   const { openDirections, hasDirections } = useDirections();
-  const isBooked = inspection.status === "scheduled" && Boolean(inspection.scheduledAt);
 
   return (
     <ButtonRow
@@ -30,7 +29,7 @@ export default function InspectionShortcuts({
           icon: "navigate-outline",
           onPress: () => openDirections(project),
         },
-        isBooked && {
+        isScheduled(inspection) && {
           label: "Add to calendar",
           icon: "calendar-number-outline",
           onPress: onAddToCalendar,

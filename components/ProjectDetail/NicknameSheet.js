@@ -4,7 +4,7 @@ import { useServices } from "../../context/ServicesContext";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { getErrorMessage, getFieldErrorMessage } from "../../utils/errorMessages";
 import { MAX_NICKNAME_LENGTH } from "../../utils/projectOverview";
-import { countCharacters } from "../../utils/requestValidation";
+import { countCharacters } from "../../utils/textValidation";
 import TextField from "../Form/TextField";
 import BottomSheet from "../Modal/BottomSheet";
 import Button from "../ui/Button";

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { needsRelink } from "../../utils/agencyLinkStatus";
 import { isPermitBookable } from "../../utils/permitProgress";
 import AgencyLinkNotice from "../Agency/AgencyLinkNotice";
 import AppText from "../ui/AppText";
@@ -8,7 +9,7 @@ import Footer from "../ui/Footer";
 
 /** The Request button, with what keeps the project from being booked or updated. */
 export default function ProjectFooter({ projectGraph: { agency, link, permits }, onRequest }) {
-  const isLinked = link?.status === "active";
+  const isLinked = !needsRelink(link);
   const canRequest = permits.some(isPermitBookable);
 
   return (

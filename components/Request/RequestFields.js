@@ -1,7 +1,8 @@
 import { getRefusalMessage } from "../../utils/errorMessages";
 import { isRefused } from "../../utils/inspectionStatus";
 import { getPermitStatusDisplay, isPermitBookable } from "../../utils/permitProgress";
-import { countCharacters, MAX_NOTES_LENGTH } from "../../utils/requestValidation";
+import { MAX_NOTES_LENGTH } from "../../utils/requestValidation";
+import { countCharacters } from "../../utils/textValidation";
 import SelectField from "../Form/SelectField";
 import TextField from "../Form/TextField";
 import PermitNotices from "../Permit/PermitNotices";

@@ -1,9 +1,8 @@
 import { View } from "react-native";
 
 import { createThemedStyles, MAX_BAR_FONT_SCALE } from "../../styles";
+import { formatUnreadCount } from "../../utils/threads";
 import AppText from "../ui/AppText";
-
-const MAX_SHOWN_COUNT = 99;
 
 /** Renders nothing for zero. The parent's label speaks the count. */
 export default function UnreadBadge({ count }) {
@@ -15,7 +14,7 @@ export default function UnreadBadge({ count }) {
   return (
     <View style={styles.badge}>
       <AppText variant="badge" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatUnreadCount(count)}
       </AppText>
     </View>
   );

@@ -1,5 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { getLinkState } from "../../../utils/agencyLinkStatus";
 import { listRows } from "../entityTable";
 import { LOOKUP_IDS, selectLookup } from "../lookups";
 import { indexBy } from "./memoize";
@@ -21,9 +22,7 @@ export const selectAgencyLink = (state, agencyId) => selectAgencyLinksByAgencyId
 
 /** Whether the server is still reading a newly linked agency's projects. */
 export const selectIsImportingAgency = (state) =>
-  selectAgencyLinks(state).some(
-    (link) => link.status === "active" && !link.lastSyncAt && !link.syncErrorCode,
-  );
+  selectAgencyLinks(state).some((link) => getLinkState(link) === "importing");
 
 /** Every agency that can be linked, or undefined until loadSupportedAgencies first succeeds. */
 export const selectSupportedAgencies = (state) => selectLookup(state, LOOKUP_IDS.supportedAgencies);

@@ -9,7 +9,7 @@ const getSummary = memoizeByReference((project, agency, permits, isLinkExpired, 
 );
 
 const getGraphSummary = memoizeByReference(({ project, agency, link, permits, inspections }) =>
-  getSummary(project, agency, permits, Boolean(link && needsRelink(link)), inspections),
+  getSummary(project, agency, permits, needsRelink(link), inspections),
 );
 
 /** Each project's summary, in list order. A summary keeps its identity until its rows change. */

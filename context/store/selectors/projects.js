@@ -1,5 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { hasCoordinates } from "../../../utils/projectSummary";
 import { getRow, listRows } from "../entityTable";
 import { OUTBOX_KINDS } from "../outboxKinds";
 import { LOOKUP_IDS, selectLookup } from "../lookups";
@@ -66,7 +67,9 @@ const getCoordinates = memoizeByReference(({ lat, lng }) => ({ lat, lng }));
 /** The project's `{ lat, lng }` from its agency, else from geocodeProject, else undefined. */
 export function selectProjectCoordinates(state, projectId) {
   const project = selectProject(state, projectId);
-  const hasCoordinates = Number.isFinite(project?.lat) && Number.isFinite(project?.lng);
-  const source = hasCoordinates ? project : selectLookup(state, LOOKUP_IDS.getGeocodeId(projectId));
+  const source =
+    project && hasCoordinates(project)
+      ? project
+      : selectLookup(state, LOOKUP_IDS.getGeocodeId(projectId));
   return source && getCoordinates(source);
 }
