@@ -3,7 +3,6 @@ import { useDispatch, useSelector } from "react-redux";
 import { useServices } from "../context/ServicesContext";
 import { selectUnsentCounts } from "../context/store/selectors/outbox";
 import { deleteAccount, signOut } from "../context/store/thunks/session";
-import { getErrorMessage } from "../utils/errorMessages";
 import { formatUnsentCounts } from "../utils/syncLabels";
 import { useAsyncAction } from "./useAsyncAction";
 
@@ -40,12 +39,11 @@ export function useAccountActions() {
     if (isConfirmed) await deleting.run();
   }
 
-  const error = deleting.error ?? signingOut.error;
   return {
     confirmSignOut,
     confirmDeletion,
     isSigningOut: signingOut.isPending,
     isDeleting: deleting.isPending,
-    errorMessage: error && getErrorMessage(error),
+    errorMessage: deleting.errorMessage ?? signingOut.errorMessage,
   };
 }

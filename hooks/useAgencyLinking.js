@@ -1,38 +1,20 @@
-import { useCallback, useRef, useState } from "react";
+import { useState } from "react";
 import { useDispatch } from "react-redux";
 
-import { linkAgency as linkAgencyThunk } from "../context/store/thunks/agencies";
-import { getErrorMessage } from "../utils/errorMessages";
-
-const IDLE_STATE = { linkingAgencyId: null, failedAgencyId: null, errorMessage: null };
+import { linkAgency } from "../context/store/thunks/agencies";
+import { useAsyncAction } from "./useAsyncAction";
 
 /**
- * Returns a stable linkAgency(agencyId), which opens the agency's sign-in and resolves with the
- * AgencyLink or null. linkingAgencyId is set meanwhile; failedAgencyId and errorMessage on failure.
+ * Returns linkAgency(agencyId), which opens the agency's sign-in and calls the optional onLinked on
+ * success. isLinking and errorMessage refer to lastAgencyId.
  */
-export function useAgencyLinking() {
+export function useAgencyLinking(onLinked) {
   const dispatch = useDispatch();
-  const [state, setState] = useState(IDLE_STATE);
-  const isLinkingRef = useRef(false);
+  const [lastAgencyId, setLastAgencyId] = useState(null);
+  const { run, isPending, errorMessage } = useAsyncAction(async (agencyId) => {
+    setLastAgencyId(agencyId);
+    if (await dispatch(linkAgency(agencyId))) onLinked?.();
+  });
 
-  const linkAgency = useCallback(
-    async (agencyId) => {
-      if (isLinkingRef.current) return null;
-      isLinkingRef.current = true;
-      setState({ ...IDLE_STATE, linkingAgencyId: agencyId });
-      try {
-        const link = await dispatch(linkAgencyThunk(agencyId));
-        setState(IDLE_STATE);
-        return link;
-      } catch (error) {
-        setState({ ...IDLE_STATE, failedAgencyId: agencyId, errorMessage: getErrorMessage(error) });
-        return null;
-      } finally {
-        isLinkingRef.current = false;
-      }
-    },
-    [dispatch],
-  );
-
-  return { ...state, linkAgency };
+  return { linkAgency: run, isLinking: isPending, errorMessage, lastAgencyId };
 }

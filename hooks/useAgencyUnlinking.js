@@ -15,14 +15,14 @@ function getUnlinkWarning(unsentCounts) {
   return sentences.filter(Boolean).join(" ");
 }
 
-/** Returns unlink(), which asks for confirmation first, with isPending and error. */
+/** Returns confirmUnlink(), which asks before it unlinks agency, with its progress and error. */
 export function useAgencyUnlinking(agency) {
   const dispatch = useDispatch();
   const store = useStore();
   const { confirmAction } = useServices();
-  const { run, isPending, error } = useAsyncAction(() => dispatch(unlinkAgency(agency.id)));
+  const { run, isPending, errorMessage } = useAsyncAction(() => dispatch(unlinkAgency(agency.id)));
 
-  async function unlink() {
+  async function confirmUnlink() {
     const isConfirmed = await confirmAction({
       title: `Unlink ${agency.name}?`,
       message: getUnlinkWarning(countAgencyUnsent(store.getState(), agency.id)),
@@ -32,5 +32,5 @@ export function useAgencyUnlinking(agency) {
     if (isConfirmed) await run();
   }
 
-  return { unlink, isPending, error };
+  return { confirmUnlink, isPending, errorMessage };
 }

@@ -1,30 +1,34 @@
 import { useRef, useState } from "react";
 
+import { getErrorMessage } from "../utils/errorMessages";
+
+const IDLE_STATE = { isPending: false, errorMessage: null };
+
 /**
  * Tracks an async action for a control. run(...args) never rejects: it resolves with whether the
- * action succeeded and keeps a rejection in error. A run during another one is ignored.
+ * action succeeded and sets errorMessage on a rejection. A run during another one is ignored.
  */
 export function useAsyncAction(action) {
-  const [{ isPending, error }, setState] = useState({ isPending: false, error: null });
+  const [state, setState] = useState(IDLE_STATE);
   const isRunningRef = useRef(false);
 
   async function run(...args) {
     if (isRunningRef.current) return false;
     isRunningRef.current = true;
-    setState({ isPending: true, error: null });
+    setState({ isPending: true, errorMessage: null });
     try {
       await action(...args);
-      setState({ isPending: false, error: null });
+      setState(IDLE_STATE);
       return true;
-    } catch (caughtError) {
-      setState({ isPending: false, error: caughtError });
+    } catch (error) {
+      setState({ isPending: false, errorMessage: getErrorMessage(error) });
       return false;
     } finally {
       isRunningRef.current = false;
     }
   }
 
-  const clearError = () => setState((state) => ({ ...state, error: null }));
+  const clearError = () => setState((current) => ({ ...current, errorMessage: null }));
 
-  return { run, isPending, error, clearError };
+  return { ...state, run, clearError };
 }

@@ -3,7 +3,6 @@ import { useDispatch } from "react-redux";
 
 import { ROUTES } from "../constants/routes";
 import { refreshFromAgencies } from "../context/store/thunks/refresh";
-import { getErrorMessage } from "../utils/errorMessages";
 import { useAgencyLinking } from "./useAgencyLinking";
 import { useAsyncAction } from "./useAsyncAction";
 import { useOpenInspection } from "./useOpenInspection";
@@ -46,7 +45,7 @@ export function useAttentionActions({ action, agency, project, permit, inspectio
   return {
     openItem,
     runAction: handlersByAction[action],
-    isPending: sending.isPending || linking.linkingAgencyId !== null,
-    errorMessage: sending.error ? getErrorMessage(sending.error) : linking.errorMessage,
+    isPending: sending.isPending || linking.isLinking,
+    errorMessage: sending.errorMessage ?? linking.errorMessage,
   };
 }

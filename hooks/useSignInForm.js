@@ -10,7 +10,6 @@ import {
   validateEmail,
   validateProfile,
 } from "../utils/accountValidation";
-import { getErrorMessage } from "../utils/errorMessages";
 import { useAsyncAction } from "./useAsyncAction";
 import { useFormFields } from "./useFormFields";
 
@@ -56,7 +55,7 @@ export function useSignInForm() {
     resending.clearError();
   }
 
-  function submit() {
+  function submitStep() {
     clearErrors();
     if (fields.validateFields(VALIDATORS_BY_STEP[step])) submission.run();
   }
@@ -71,7 +70,6 @@ export function useSignInForm() {
     setStep("email");
   }
 
-  const error = submission.error ?? resending.error;
   return {
     step,
     email,
@@ -79,9 +77,9 @@ export function useSignInForm() {
     getFieldProps: fields.getFieldProps,
     isSubmitting: submission.isPending,
     isResending: resending.isPending,
-    hasSubmitFailed: submission.error !== null,
-    errorMessage: error && getErrorMessage(error),
-    submit,
+    hasSubmitFailed: submission.errorMessage !== null,
+    errorMessage: submission.errorMessage ?? resending.errorMessage,
+    submitStep,
     resendCode,
     changeEmail,
   };

@@ -19,9 +19,11 @@ export function useSupportedAgencies(searchText) {
   const isOnline = useSelector(selectIsOnline);
   const supportedAgencies = useSelector(selectSupportedAgencies);
   const linksByAgencyId = useSelector(selectAgencyLinksByAgencyId);
-  const { run: reload, error } = useAsyncAction(() => dispatch(loadSupportedAgencies()));
+  const { run: reloadAgencies, errorMessage } = useAsyncAction(() =>
+    dispatch(loadSupportedAgencies()),
+  );
 
-  const handleConnectionChange = useEffectEvent(() => reload());
+  const handleConnectionChange = useEffectEvent(() => reloadAgencies());
   useEffect(() => {
     handleConnectionChange();
   }, [isOnline]);
@@ -37,5 +39,9 @@ export function useSupportedAgencies(searchText) {
     [supportedAgencies, linksByAgencyId],
   );
 
-  return { agencies: unlinkedAgencies && searchItems(unlinkedAgencies, searchText), error, reload };
+  return {
+    agencies: unlinkedAgencies && searchItems(unlinkedAgencies, searchText),
+    errorMessage,
+    reloadAgencies,
+  };
 }

@@ -18,17 +18,10 @@ import { useAgencyLinking } from "../hooks/useAgencyLinking";
 import { useLinkedAgencies } from "../hooks/useLinkedAgencies";
 import { useSupportedAgencies } from "../hooks/useSupportedAgencies";
 import { LIST_CONTENT_STYLE, SPACING } from "../styles";
-import { getErrorMessage } from "../utils/errorMessages";
 
-function NoAgencies({ isLoaded, isSearching, error, onRetry }) {
-  if (!isLoaded && error) {
-    return (
-      <ErrorState
-        title="Couldn’t load agencies"
-        message={getErrorMessage(error)}
-        onRetry={onRetry}
-      />
-    );
+function NoAgencies({ isLoaded, isSearching, errorMessage, onRetry }) {
+  if (!isLoaded && errorMessage) {
+    return <ErrorState title="Couldn’t load agencies" message={errorMessage} onRetry={onRetry} />;
   }
   if (!isLoaded) {
     return <SkeletonList label="Loading agencies" count={3} />;
@@ -46,14 +39,10 @@ function NoAgencies({ isLoaded, isSearching, error, onRetry }) {
 
 export default function LinkAgenciesScreen({ navigation }) {
   const [searchText, setSearchText] = useState("");
-  const { agencies, error, reload } = useSupportedAgencies(searchText);
-  const { linkAgency, linkingAgencyId, failedAgencyId, errorMessage } = useAgencyLinking();
+  const { agencies, errorMessage, reloadAgencies } = useSupportedAgencies(searchText);
+  const linking = useAgencyLinking(() => setSearchText(""));
   const hasLinks = useLinkedAgencies().length > 0;
   const isSearching = searchText.trim() !== "";
-
-  async function handleLink(agencyId) {
-    if (await linkAgency(agencyId)) setSearchText("");
-  }
 
   const header = (
     <DetailHeader title="Link agencies" subtitle="Every city and county, in one list">
@@ -84,10 +73,10 @@ export default function LinkAgenciesScreen({ navigation }) {
         renderItem={({ item: agency }) => (
           <SupportedAgencyCard
             agency={agency}
-            isLinking={agency.id === linkingAgencyId}
-            isDisabled={linkingAgencyId !== null}
-            errorMessage={agency.id === failedAgencyId ? errorMessage : null}
-            onLink={handleLink}
+            isLinking={linking.isLinking && agency.id === linking.lastAgencyId}
+            isDisabled={linking.isLinking}
+            errorMessage={agency.id === linking.lastAgencyId ? linking.errorMessage : null}
+            onLink={linking.linkAgency}
           />
         )}
         ListHeaderComponent={
@@ -100,8 +89,8 @@ export default function LinkAgenciesScreen({ navigation }) {
           <NoAgencies
             isLoaded={agencies !== undefined}
             isSearching={isSearching}
-            error={error}
-            onRetry={reload}
+            errorMessage={errorMessage}
+            onRetry={reloadAgencies}
           />
         }
         contentContainerStyle={LIST_CONTENT_STYLE}

@@ -12,13 +12,12 @@ import Notice from "../components/ui/Notice";
 import OfflineBanner from "../components/ui/OfflineBanner";
 import Screen from "../components/ui/Screen";
 import { ROUTES } from "../constants/routes";
-import { useServices } from "../context/ServicesContext";
 import { useAsyncAction } from "../hooks/useAsyncAction";
+import { useConfirmDiscard } from "../hooks/useConfirmDiscard";
 import { useProjectGraph } from "../hooks/useProjectGraph";
 import { useRequestForm } from "../hooks/useRequestForm";
 import { needsRelink } from "../utils/agencyLinkStatus";
 import { formatDate } from "../utils/dates";
-import { getErrorMessage } from "../utils/errorMessages";
 import { getInspectionTitle, isDraft } from "../utils/inspectionStatus";
 import { sortPermits } from "../utils/projectOverview";
 import { getProjectTitle } from "../utils/projectSummary";
@@ -43,22 +42,14 @@ function showInspections(navigation, inspectionIds) {
 
 function RequestForm({ projectGraph, params, navigation }) {
   const { project, agency, link } = projectGraph;
-  const { confirmAction } = useServices();
+  const confirmDiscard = useConfirmDiscard();
   const form = useRequestForm(projectGraph, params);
   const isFinishedRef = useRef(false);
   const permits = sortPermits(projectGraph.permits);
   const hasDraft = Boolean(form.savedRequest) && isDraft(form.savedRequest);
 
-  const confirmDiscard = (title) =>
-    confirmAction({
-      title,
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
-      isDestructive: true,
-    });
-
   usePreventRemove(form.hasUnsavedEdits, async ({ data }) => {
-    if (isFinishedRef.current || (await confirmDiscard("Discard your changes?"))) {
+    if (isFinishedRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });
@@ -76,7 +67,6 @@ function RequestForm({ projectGraph, params, navigation }) {
     isFinishedRef.current = true;
     navigation.goBack();
   });
-  const error = submission.error ?? removal.error;
 
   const header = (
     <>
@@ -96,7 +86,7 @@ function RequestForm({ projectGraph, params, navigation }) {
     <SubmitFooter
       label={getSubmitLabel(form.values)}
       blocker={needsRelink(link) ? `Re-link ${agency.name} to book` : form.blocker}
-      errorMessage={error && getErrorMessage(error)}
+      errorMessage={submission.errorMessage ?? removal.errorMessage}
       isPending={submission.isPending}
       onSubmit={submission.run}
     />

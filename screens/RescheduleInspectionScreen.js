@@ -16,7 +16,6 @@ import { usePhoneCall } from "../hooks/usePhoneCall";
 import { useRescheduleForm } from "../hooks/useRescheduleForm";
 import { needsRelink } from "../utils/agencyLinkStatus";
 import { formatDate } from "../utils/dates";
-import { getErrorMessage } from "../utils/errorMessages";
 import { getInspectionDate, getTimeLabel } from "../utils/inspectionSchedule";
 import { describeAvailability } from "../utils/inspectionSummary";
 import { getProjectTitle } from "../utils/projectSummary";
@@ -64,7 +63,7 @@ function RescheduleForm({ graph, onDone }) {
         values.preferredDate ? `Move to ${formatDate(values.preferredDate)}` : "Move inspection"
       }
       blocker={needsRelink(link) ? `Re-link ${agency.name} to reschedule` : form.blocker}
-      errorMessage={submission.error && getErrorMessage(submission.error)}
+      errorMessage={submission.errorMessage}
       isPending={submission.isPending}
       onSubmit={submission.run}
     />

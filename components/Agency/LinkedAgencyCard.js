@@ -6,7 +6,6 @@ import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { useNow } from "../../hooks/useNow";
 import { SPACING } from "../../styles";
 import { getFreshnessLabel, getLinkDisplay, needsRelink } from "../../utils/agencyLinkStatus";
-import { getErrorMessage } from "../../utils/errorMessages";
 import FieldError from "../Form/FieldError";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
@@ -20,7 +19,7 @@ export default function LinkedAgencyCard({ agency, link }) {
   const hasLargeText = useHasLargeText();
   const linking = useAgencyLinking();
   const unlinking = useAgencyUnlinking(agency);
-  const errorMessage = unlinking.error ? getErrorMessage(unlinking.error) : linking.errorMessage;
+  const errorMessage = unlinking.errorMessage ?? linking.errorMessage;
 
   return (
     <Card>
@@ -37,7 +36,7 @@ export default function LinkedAgencyCard({ agency, link }) {
             label="Unlink"
             accessibilityLabel={`Unlink ${agency.name}`}
             isLoading={unlinking.isPending}
-            onPress={unlinking.unlink}
+            onPress={unlinking.confirmUnlink}
           />
         </View>
       </View>
@@ -47,7 +46,7 @@ export default function LinkedAgencyCard({ agency, link }) {
           icon="link"
           label="Re-link agency"
           accessibilityLabel={`Re-link agency, ${agency.name}`}
-          isLoading={linking.linkingAgencyId !== null}
+          isLoading={linking.isLinking}
           onPress={() => linking.linkAgency(agency.id)}
         />
       )}

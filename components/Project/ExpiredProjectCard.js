@@ -13,7 +13,7 @@ import Touchable from "../ui/Touchable";
 /** Grayed row of a project whose agency link has expired. onPress gets the project id. */
 function ExpiredProjectCard({ summary, onPress }) {
   const styles = useStyles();
-  const { linkAgency, linkingAgencyId, errorMessage } = useAgencyLinking();
+  const { linkAgency, isLinking, errorMessage } = useAgencyLinking();
   const { project, agency, title, subtitle } = summary;
   const caption = [subtitle, getProjectCaption(summary)].filter(Boolean).join(" · ");
 
@@ -36,7 +36,7 @@ function ExpiredProjectCard({ summary, onPress }) {
           variant="link"
           label="Re-link agency"
           accessibilityLabel={`Re-link agency, ${agency.name}`}
-          isLoading={linkingAgencyId !== null}
+          isLoading={isLinking}
           onPress={() => linkAgency(agency.id)}
         />
       </View>

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { useServices } from "../../context/ServicesContext";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
-import { getErrorMessage, getFieldErrorMessage } from "../../utils/errorMessages";
+import { useConfirmDiscard } from "../../hooks/useConfirmDiscard";
+import { getFieldErrorMessage } from "../../utils/errorMessages";
 import { MAX_NICKNAME_LENGTH } from "../../utils/projectOverview";
 import { countCharacters } from "../../utils/textValidation";
 import TextField from "../Form/TextField";
@@ -11,31 +11,22 @@ import Button from "../ui/Button";
 
 /** Edits a project's nickname; onSave gets null for an empty one. Mount it only while it is open. */
 export default function NicknameSheet({ nickname, onSave, onClose }) {
-  const { confirmAction } = useServices();
+  const confirmDiscard = useConfirmDiscard();
   const [text, setText] = useState(nickname ?? "");
   const nextNickname = text.trim() || null;
   const characterCount = countCharacters(text);
   const isTooLong = characterCount > MAX_NICKNAME_LENGTH;
-  const { run, isPending, error } = useAsyncAction(async () => {
+  const { run, isPending, errorMessage } = useAsyncAction(async () => {
     await onSave(nextNickname);
     onClose();
   });
-  const saveErrorMessage = error ? getErrorMessage(error) : undefined;
 
   function handleSave() {
     if (!isTooLong) run();
   }
 
   async function handleClose() {
-    const canClose =
-      nextNickname === nickname ||
-      (await confirmAction({
-        title: "Discard your changes?",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (nextNickname === nickname || (await confirmDiscard())) onClose();
   }
 
   return (
@@ -55,7 +46,7 @@ export default function NicknameSheet({ nickname, onSave, onClose }) {
         onChangeText={setText}
         onSubmitEditing={handleSave}
         counter={{ count: characterCount, max: MAX_NICKNAME_LENGTH }}
-        error={isTooLong ? getFieldErrorMessage("nickname", "too_long") : saveErrorMessage}
+        error={isTooLong ? getFieldErrorMessage("nickname", "too_long") : errorMessage}
         autoFocus
         autoCapitalize="words"
         enterKeyHint="done"

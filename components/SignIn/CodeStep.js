@@ -18,7 +18,7 @@ export default function CodeStep({ form }) {
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitStep}
         inputStyle={styles.code}
         {...form.getFieldProps("code")}
       />

@@ -23,7 +23,7 @@ export default function SignInSheet({ isVisible, onClose }) {
       <Button
         label={form.hasSubmitFailed ? "Try again" : submitLabel}
         isLoading={form.isSubmitting}
-        onPress={form.submit}
+        onPress={form.submitStep}
       />
     </>
   );
@@ -42,13 +42,13 @@ export default function SignInSheet({ isVisible, onClose }) {
           inputMode="email"
           enterKeyHint="send"
           submitBehavior="submit"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitStep}
           {...form.getFieldProps("email")}
         />
       )}
       {form.step === "code" && <CodeStep form={form} />}
       {form.step === "profile" && (
-        <ProfileFields getFieldProps={form.getFieldProps} onSubmit={form.submit} />
+        <ProfileFields getFieldProps={form.getFieldProps} onSubmit={form.submitStep} />
       )}
     </BottomSheet>
   );
