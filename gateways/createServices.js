@@ -55,7 +55,7 @@ import { tokenStorage } from "./tokenStorage";
  * The part of expo-sqlite's database that the app may call.
  *
  * @typedef {Pick<import("expo-sqlite").SQLiteDatabase, "execAsync" | "runAsync" | "getAllAsync" |
- *   "getFirstAsync" | "prepareAsync" | "withTransactionAsync" | "closeAsync">} SqliteDatabase
+ *   "getFirstAsync" | "withTransactionAsync" | "closeAsync">} SqliteDatabase
  */
 
 /** The native map crashes when it is mounted without a key. */

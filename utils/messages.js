@@ -2,8 +2,8 @@ import { formatDateAs, formatShortDate, getDayDifference, getLocalDate } from ".
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_PHOTO_COUNT = 10;
-export const MAX_PHOTO_BYTE_COUNT = 15 * 1024 * 1024;
-export const MAX_PHOTO_PIXEL_COUNT = 50_000_000;
+const MAX_PHOTO_BYTE_COUNT = 15 * 1024 * 1024;
+const MAX_PHOTO_PIXEL_COUNT = 50_000_000;
 
 export function isPhotoWithinLimits({ byteCount, width, height }) {
   return byteCount <= MAX_PHOTO_BYTE_COUNT && width * height <= MAX_PHOTO_PIXEL_COUNT;

@@ -6,7 +6,7 @@ import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 
 /** Checklist row whose label is struck through when checked. onChange gets the new value. */
-export default function Checkbox({ label, isChecked, isDisabled = false, onChange }) {
+export default function Checkbox({ label, isChecked, onChange }) {
   const styles = useStyles();
 
   return (
@@ -14,7 +14,6 @@ export default function Checkbox({ label, isChecked, isDisabled = false, onChang
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      isDisabled={isDisabled}
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >

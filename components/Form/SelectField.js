@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { DISABLED_STYLE, SPACING } from "../../styles";
+import { SPACING } from "../../styles";
 import ListModal from "../Modal/ListModal";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
@@ -9,16 +9,8 @@ import Touchable from "../ui/Touchable";
 import Field from "./Field";
 import { useInputStyles } from "./inputStyles";
 
-/** Field that opens a ListModal of options, `{ value, label, description?, isDisabled? }`. */
-export default function SelectField({
-  label,
-  placeholder,
-  options,
-  value,
-  onChange,
-  error,
-  isDisabled = false,
-}) {
+/** Field that opens a ListModal of options, `{ value, label, description? }`; value is one of them. */
+export default function SelectField({ label, options, value, onChange, error }) {
   const inputStyles = useInputStyles();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
@@ -26,27 +18,15 @@ export default function SelectField({
   return (
     <Field label={label} error={error}>
       <Touchable
-        aria-label={`${label}: ${selectedOption?.label ?? placeholder}`}
+        aria-label={`${label}: ${selectedOption.label}`}
         aria-expanded={isOpen}
-        isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
-        style={[
-          inputStyles.box,
-          styles.row,
-          error && inputStyles.invalidBox,
-          isDisabled && DISABLED_STYLE,
-        ]}
+        style={[inputStyles.box, styles.row, error && inputStyles.invalidBox]}
       >
-        {selectedOption ? (
-          <AppText style={styles.value}>
-            <AppText weight="semibold">{selectedOption.label}</AppText>
-            {selectedOption.description ? ` · ${selectedOption.description}` : null}
-          </AppText>
-        ) : (
-          <AppText color="textSecondary" style={styles.value}>
-            {placeholder}
-          </AppText>
-        )}
+        <AppText style={styles.value}>
+          <AppText weight="semibold">{selectedOption.label}</AppText>
+          {selectedOption.description ? ` · ${selectedOption.description}` : null}
+        </AppText>
         <Icon name="chevron-down" size={16} />
       </Touchable>
       <ListModal

@@ -12,7 +12,6 @@ import { useInputStyles } from "./inputStyles";
  */
 export default function TextField({
   label,
-  accessibilityLabel = label,
   hint,
   error,
   counter,
@@ -45,7 +44,7 @@ export default function TextField({
   return (
     <Field label={label} accessory={counterText} hint={hint} error={error} style={style}>
       <TextInput
-        aria-label={accessibilityLabel}
+        aria-label={label}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.textSecondary}
         // iOS scrolls a multiline input above the keyboard only if the input itself cannot scroll.

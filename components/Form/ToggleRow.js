@@ -5,7 +5,7 @@ import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
 
 /** Setting whose whole row is one switch. onChange gets the new value. */
-export default function ToggleRow({ label, description, isOn, isDisabled = false, onChange }) {
+export default function ToggleRow({ label, description, isOn, onChange }) {
   const { colors } = useTheme();
 
   return (
@@ -14,7 +14,6 @@ export default function ToggleRow({ label, description, isOn, isDisabled = false
       aria-label={label}
       accessibilityHint={description}
       aria-checked={isOn}
-      isDisabled={isDisabled}
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
@@ -29,7 +28,6 @@ export default function ToggleRow({ label, description, isOn, isDisabled = false
       <View aria-hidden style={styles.indicator}>
         <Switch
           value={isOn}
-          disabled={isDisabled}
           thumbColor={colors.onFill}
           trackColor={{ false: colors.inputBorder, true: colors.primaryFill }}
         />

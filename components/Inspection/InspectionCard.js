@@ -34,7 +34,7 @@ function getCaption({ inspection, agency, project, permit }) {
  * One inspection in a list. today is the agency's current date. project names the job; omit it
  * inside a project. permit adds its number where no address does. onPress gets the inspection.
  */
-function InspectionCard({ inspection, agency, project, permit, today, onPress, style }) {
+function InspectionCard({ inspection, agency, project, permit, today, onPress }) {
   const hasLargeText = useHasLargeText();
   const date = getInspectionDate(inspection, agency);
   const title = getInspectionTitle(inspection);
@@ -56,7 +56,7 @@ function InspectionCard({ inspection, agency, project, permit, today, onPress, s
       tone={refusalMessage ? "danger" : undefined}
       accessibilityLabel={spokenParts.filter(Boolean).join(", ")}
       onPress={() => onPress(inspection)}
-      style={[styles.card, hasLargeText && styles.tallCard, style]}
+      style={[styles.card, hasLargeText && styles.tallCard]}
     >
       <DateTile date={date} today={today} isOnTint={Boolean(refusalMessage)} />
       <View style={styles.content}>

@@ -7,7 +7,7 @@ import Touchable from "../ui/Touchable";
 import BottomSheet from "./BottomSheet";
 
 /**
- * Sheet of options, `{ value, label, description?, isDisabled? }`. Choosing one calls
+ * Sheet of options, `{ value, label, description? }`. Choosing one calls
  * onSelect(value) and then onClose.
  */
 export default function ListModal({ isVisible, title, options, value, onSelect, onClose }) {
@@ -28,17 +28,11 @@ export default function ListModal({ isVisible, title, options, value, onSelect, 
               key={String(option.value)}
               role="radio"
               aria-checked={isSelected}
-              isDisabled={option.isDisabled}
               onPress={() => handleSelect(option)}
               style={[styles.option, isSelected && styles.selectedOption]}
             >
               <View style={styles.texts}>
-                <AppText
-                  weight={isSelected ? "semibold" : "regular"}
-                  color={option.isDisabled ? "textSecondary" : "text"}
-                >
-                  {option.label}
-                </AppText>
+                <AppText weight={isSelected ? "semibold" : "regular"}>{option.label}</AppText>
                 {option.description ? (
                   <AppText variant="caption" color="textSecondary">
                     {option.description}

@@ -2,12 +2,12 @@ import Card from "../ui/Card";
 import ProgressBar from "../ui/ProgressBar";
 
 /** Bar of passed required inspections, above children. Absent when the agency lists none. */
-export default function PermitProgressCard({ title = "Progress", progress, children }) {
+export default function PermitProgressCard({ progress, children }) {
   const { passedTypes, requiredCount } = progress;
   if (requiredCount === 0) return null;
 
   return (
-    <Card title={title} detail={`${passedTypes.length} of ${requiredCount} passed`}>
+    <Card title="Progress" detail={`${passedTypes.length} of ${requiredCount} passed`}>
       <ProgressBar
         value={passedTypes.length}
         max={requiredCount}

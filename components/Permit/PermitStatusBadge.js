@@ -1,6 +1,6 @@
 import { getPermitStatusDisplay } from "../../utils/permitProgress";
 import Badge from "../ui/Badge";
 
-export default function PermitStatusBadge({ permit, style }) {
-  return <Badge {...getPermitStatusDisplay(permit)} style={style} />;
+export default function PermitStatusBadge({ permit }) {
+  return <Badge {...getPermitStatusDisplay(permit)} />;
 }

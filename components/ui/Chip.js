@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { createThemedStyles, DISABLED_STYLE, MAX_BAR_FONT_SCALE } from "../../styles";
+import { createThemedStyles, MAX_BAR_FONT_SCALE } from "../../styles";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -14,7 +14,6 @@ const MENU_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_
 export default function Chip({
   label,
   isSelected = false,
-  isDisabled = false,
   role = "checkbox",
   accessibilityLabel = label,
   ...touchableProps
@@ -28,8 +27,7 @@ export default function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={hasMenu ? undefined : isSelected}
-      isDisabled={isDisabled}
-      style={[styles.target, isDisabled && DISABLED_STYLE]}
+      style={styles.target}
       {...touchableProps}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>

@@ -2,10 +2,10 @@ import { View } from "react-native";
 
 import { createThemedStyles } from "../../styles";
 
-export default function Divider({ style }) {
+export default function Divider() {
   const styles = useStyles();
 
-  return <View style={[styles.divider, style]} />;
+  return <View style={styles.divider} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

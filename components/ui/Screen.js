@@ -14,9 +14,7 @@ export default function Screen({
   isScrollable = false,
   isTab = false,
   refreshControl,
-  scrollRef,
   style,
-  testID,
   children,
 }) {
   const styles = useStyles();
@@ -30,12 +28,11 @@ export default function Screen({
 
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, style]} testID={testID}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, style]}>
       {header}
       <View style={[styles.content, safeAreaStyle]}>
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
             contentContainerStyle={LIST_CONTENT_STYLE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -4,9 +4,9 @@ import { SPACING } from "../../styles";
 import AppText from "./AppText";
 
 /** Heading above a group of cards, with children opposite. */
-export default function SectionTitle({ title, style, children }) {
+export default function SectionTitle({ title, children }) {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <AppText variant="label" color="textSecondary" role="heading" style={styles.title}>
         {title}
       </AppText>

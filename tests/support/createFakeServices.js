@@ -17,7 +17,7 @@ import {
 import FakeMapView from "./fakes/FakeMapView";
 
 /** A Tuesday, 09:00 in Los Angeles. */
-export const DEFAULT_NOW = "2027-01-12T17:00:00Z";
+const DEFAULT_NOW = "2027-01-12T17:00:00Z";
 
 /**
  * Returns the Services of one simulated device. Stateless gateways are jest.fn; the others document

@@ -11,7 +11,7 @@ export const selectAgencies = createSelector([(state) => state.entities.agencies
 );
 export const selectAgenciesById = createSelector([selectAgencies], (rows) => indexBy(rows));
 
-export const selectAgencyLinks = createSelector(
+const selectAgencyLinks = createSelector(
   [(state) => state.entities.agencyLinks, selectAgenciesById],
   (table, agenciesById) => listRows(table).filter((link) => link.agencyId in agenciesById),
 );

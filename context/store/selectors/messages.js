@@ -9,7 +9,7 @@ import { overlayMessages } from "./unsentEdits";
 
 /** Every thread, also those without a message yet. */
 export const selectThreads = createProjectChildrenSelector("threads");
-export const selectThread = (state, threadId) => selectProjectChild(state, "threads", threadId);
+const selectThread = (state, threadId) => selectProjectChild(state, "threads", threadId);
 
 const sortBySentAt = memoizeByReference((messages) =>
   messages

@@ -36,7 +36,7 @@ export function selectProjectChild(state, collection, id) {
 }
 
 /** Returns the rows of `collection` that belong to `projectId`. */
-export function selectProjectChildren(state, collection, projectId) {
+function selectProjectChildren(state, collection, projectId) {
   const rows = state.entities[collection].rowsByParentId[projectId];
   return rows && selectProject(state, projectId) ? rows : EMPTY_LIST;
 }
@@ -49,11 +49,11 @@ export function createProjectChildrenSelector(collection) {
   );
 }
 
-export const selectPermits = createProjectChildrenSelector("permits");
+const selectPermits = createProjectChildrenSelector("permits");
 export const selectPermitsById = createSelector([selectPermits], (rows) => indexBy(rows));
 export const selectPermit = (state, permitId) => selectProjectChild(state, "permits", permitId);
 
-export const selectContacts = createProjectChildrenSelector("contacts");
+const selectContacts = createProjectChildrenSelector("contacts");
 export const selectContactsById = createSelector([selectContacts], (rows) => indexBy(rows));
 export const selectProjectContacts = (state, projectId) =>
   selectProjectChildren(state, "contacts", projectId);

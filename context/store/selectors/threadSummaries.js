@@ -44,7 +44,7 @@ const createGraph = memoizeByReference(
 );
 
 /** The ThreadGraph of every thread whose two participants are cached. */
-export const selectThreadGraphs = createStableSelector(
+const selectThreadGraphs = createStableSelector(
   [
     selectThreads,
     selectProjectsById,

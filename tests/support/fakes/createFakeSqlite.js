@@ -11,13 +11,6 @@ function toRunResult({ changes, lastInsertRowid }) {
   return { changes, lastInsertRowId: lastInsertRowid };
 }
 
-function wrapStatement(statement) {
-  return {
-    executeAsync: async (...parameters) => toRunResult(statement.run(toBindValues(parameters))),
-    finalizeAsync: async () => statement.finalize(),
-  };
-}
-
 function createConnection(file) {
   let isOpen = true;
   file.connectionCount += 1;
@@ -35,7 +28,6 @@ function createConnection(file) {
       toRunResult(getDatabase().run(sql, toBindValues(parameters))),
     getAllAsync: async (sql, ...parameters) => getDatabase().all(sql, toBindValues(parameters)),
     getFirstAsync: async (sql, ...parameters) => getDatabase().get(sql, toBindValues(parameters)),
-    prepareAsync: async (sql) => wrapStatement(getDatabase().prepare(sql)),
     async withTransactionAsync(task) {
       getDatabase().exec("BEGIN");
       try {
