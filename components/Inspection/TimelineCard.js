@@ -1,16 +1,18 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { createThemedStyles, useTheme } from "../../styles";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 
 const DOT_SIZE = 10;
-const DOT_OFFSET = 5;
 
 /** steps come from listTimelineSteps. */
 export default function TimelineCard({ steps }) {
   const styles = useStyles();
-  const { tones } = useTheme();
+  const { tones, textVariants } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // Centers each dot on its label's first line.
+  const dotOffset = (textVariants.label.lineHeight * fontScale - DOT_SIZE) / 2;
   if (steps.length === 0) return null;
 
   return (
@@ -20,7 +22,7 @@ export default function TimelineCard({ steps }) {
           const isLast = index === steps.length - 1;
           return (
             <View key={index} accessible style={styles.step}>
-              <View style={styles.rail}>
+              <View style={[styles.rail, { top: dotOffset }]}>
                 <View style={[styles.dot, { backgroundColor: tones[tone].text }]} />
                 {!isLast && <View style={styles.line} />}
               </View>
@@ -49,9 +51,9 @@ export default function TimelineCard({ steps }) {
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   step: { flexDirection: "row", gap: spacing.cardGap },
-  rail: { alignItems: "center", paddingTop: DOT_OFFSET },
+  rail: { alignItems: "center" },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
-  line: { flex: 1, width: 2, marginBottom: -DOT_OFFSET, backgroundColor: colors.primaryBorder },
+  line: { flex: 1, width: 2, backgroundColor: colors.primaryBorder },
   texts: { flex: 1 },
   spacedTexts: { paddingBottom: spacing.cardGap },
   titleRow: {

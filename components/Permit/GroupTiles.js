@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { createThemedStyles } from "../../styles";
 import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
@@ -7,6 +8,7 @@ import Touchable from "../ui/Touchable";
 /** Count tiles, `{ value, label, caption, count }`, of which the one with value is selected. */
 export default function GroupTiles({ tiles, value, onChange }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View role="tablist" style={styles.row}>
@@ -20,7 +22,7 @@ export default function GroupTiles({ tiles, value, onChange }) {
             aria-label={`${tile.label}: ${tile.count}`}
             aria-selected={isSelected}
             onPress={() => onChange(tile.value)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[styles.tile, hasLargeText && styles.rowTile, isSelected && styles.selectedTile]}
           >
             <AppText variant="largeTitle" color={color}>
               {tile.count}
@@ -28,13 +30,15 @@ export default function GroupTiles({ tiles, value, onChange }) {
             <AppText variant="label" color={color}>
               {tile.label}
             </AppText>
-            <AppText
-              variant="badge"
-              weight="regular"
-              color={isSelected ? "onFill" : "textSecondary"}
-            >
-              {tile.caption}
-            </AppText>
+            {!hasLargeText && (
+              <AppText
+                variant="badge"
+                weight="regular"
+                color={isSelected ? "onFill" : "textSecondary"}
+              >
+                {tile.caption}
+              </AppText>
+            )}
           </Touchable>
         );
       })}
@@ -54,6 +58,13 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.border,
     borderRadius: radius.card,
     backgroundColor: colors.card,
+  },
+  rowTile: {
+    flexDirection: "row",
+    gap: spacing.md,
+    width: "100%",
+    paddingVertical: 0,
+    paddingHorizontal: spacing.lg,
   },
   selectedTile: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
 }));

@@ -45,7 +45,7 @@ function ThreadCard({ summary, timeLabel, isJobShown, onPress }) {
             {timeLabel}
           </AppText>
         </TitleRow>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {subtitle}
         </AppText>
         <View style={[styles.row, styles.previewRow]}>
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: "row", gap: SPACING.md },
   texts: { flex: 1, gap: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  rowText: { flex: 1 },
+  rowText: { flex: 1, minWidth: 0 },
   previewRow: { marginTop: SPACING.xs },
 });

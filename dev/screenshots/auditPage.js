@@ -10,7 +10,7 @@ function auditPage() {
     [...document.querySelectorAll(selector)].filter(
       (node) => node.checkVisibility() && !node.closest('[aria-hidden="true"]'),
     );
-  const getLabel = (node) => node.ariaLabel || node.textContent.trim();
+  const getLabel = (node) => node.ariaLabel || (node.labels?.[0] ?? node).textContent.trim();
   const problems = [];
 
   for (const node of listVisible(CONTROL_SELECTOR)) {

@@ -6,11 +6,12 @@ const { auditPage } = require("./auditPage");
 const STEP_TIMEOUT_MS = 60_000;
 // Covers a sheet's fade and an animated scroll.
 const SETTLE_DELAY_MS = 400;
+// Each variant changes one thing: a resize can make react-native-web miss a change of scheme.
 const VARIANTS = [
   { viewport: VIEWPORTS.regular, colorScheme: "light" },
   { viewport: VIEWPORTS.regular, colorScheme: "dark" },
-  { viewport: VIEWPORTS.small, colorScheme: "light" },
   { viewport: VIEWPORTS.small, colorScheme: "dark" },
+  { viewport: VIEWPORTS.small, colorScheme: "light" },
 ];
 
 async function waitForPaint() {
@@ -23,12 +24,10 @@ async function captureVariants(page, pathPrefix, focusLocator) {
   const problems = [];
   for (const { viewport, colorScheme } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
-    if (colorScheme === "light") {
-      await page.setViewportSize(viewport);
-      await page.waitForTimeout(SETTLE_DELAY_MS);
-      await focusLocator?.evaluate((node) => node.scrollIntoView({ block: "center" }));
-      problems.push(...(await page.evaluate(auditPage)));
-    }
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await focusLocator?.evaluate((node) => node.scrollIntoView({ block: "center" }));
+    problems.push(...(await page.evaluate(auditPage)));
     await page.evaluate(waitForPaint);
     const filePath = `${pathPrefix}.${viewport.width}.${colorScheme}.png`;
     await page.screenshot({ path: filePath, animations: "disabled" });
