@@ -18,7 +18,7 @@ from app.extensions import compress, db, mail, migrate, socketio
 from app.locks import LOCK_BIND_KEY
 from app.logs import init_logging
 from app.rate_limits import add_retry_after_header, limiter
-from app.registry import BLUEPRINTS, COMMAND_GROUPS
+from app.registry import BLUEPRINTS, COMMAND_GROUPS, WRITE_HANDLERS
 
 REDIS_TIMEOUT_SECONDS = 1
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -30,6 +30,7 @@ def create_app(overrides: dict[str, Any] | None = None, clock: Clock = get_syste
     app = Flask("app", static_folder=None)
     app.extensions["settings"] = settings
     app.extensions["clock"] = clock
+    app.extensions["write_handlers"] = WRITE_HANDLERS
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
 
     init_logging(app, settings.log_level)

@@ -1,17 +1,21 @@
-"""The features that make up the server: their routes, commands, tasks and schedules."""
+"""The features that make up the server: their routes, commands, write handlers and tasks."""
 
 from flask.cli import AppGroup
 
 from app.agencies.commands import agency_commands
 from app.agencies.routes import blueprint as agencies_blueprint
+from app.agency_writes.handlers import Handlers
 from app.api import Blueprint
 from app.attachments.routes import blueprint as attachments_blueprint
 from app.auth.routes import blueprint as auth_blueprint
 from app.config import Settings
 from app.geo.routes import blueprint as geo_blueprint
 from app.health import blueprint as health_blueprint
+from app.inspections.change_handlers import CancelHandler, RescheduleHandler
+from app.inspections.request_handler import RequestHandler
 from app.inspections.routes import blueprint as inspections_blueprint
 from app.live import handlers  # noqa: F401 (the import registers the socket's handlers)
+from app.messages.agency_delivery import CommentHandler, PhotoHandler
 from app.messages.routes import blueprint as messages_blueprint
 from app.polling.routes import blueprint as polling_blueprint
 from app.projects.routes import blueprint as projects_blueprint
@@ -34,6 +38,15 @@ BLUEPRINTS: list[Blueprint] = [
 ]
 
 COMMAND_GROUPS: list[AppGroup] = [agency_commands]
+
+# By AgencyWrite.kind.
+WRITE_HANDLERS: Handlers = {
+    "request": RequestHandler(),
+    "reschedule": RescheduleHandler(),
+    "cancel": CancelHandler(),
+    "comment": CommentHandler(),
+    "photo": PhotoHandler(),
+}
 
 TASK_MODULES: list[str] = [
     "app.agencies.tasks",

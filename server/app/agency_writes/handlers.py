@@ -1,20 +1,15 @@
-"""The handler of each kind of write."""
+"""Looks up the handler of a kind of write."""
 
-from pkgutil import resolve_name
 from typing import Any
+
+from flask import current_app
 
 from app.agency_writes.handler import WriteHandler
 
-# Import paths rather than imports, because the features import the engine.
-HANDLER_PATHS = {
-    "request": "app.inspections.request_handler:RequestHandler",
-    "reschedule": "app.inspections.change_handlers:RescheduleHandler",
-    "cancel": "app.inspections.change_handlers:CancelHandler",
-    "comment": "app.messages.agency_delivery:CommentHandler",
-    "photo": "app.messages.agency_delivery:PhotoHandler",
-}
+Handlers = dict[str, WriteHandler[Any, Any]]
 
 
 def get_handler(kind: str) -> WriteHandler[Any, Any]:
-    handler: WriteHandler[Any, Any] = resolve_name(HANDLER_PATHS[kind])()
-    return handler
+    """Return kind's entry of registry.WRITE_HANDLERS, which create_app has installed."""
+    handlers: Handlers = current_app.extensions["write_handlers"]
+    return handlers[kind]
