@@ -6,7 +6,12 @@ from urllib.parse import urlencode
 
 from sqlalchemy import delete
 
-from app.agencies.connections import build_accela_app, build_oauth, build_tenant
+from app.agencies.connections import (
+    AgencyUnavailableError,
+    build_accela_app,
+    build_oauth,
+    build_tenant,
+)
 from app.agencies.links import activate_link
 from app.clients.accela import AccelaClient, AccelaError, AuthorizationRefusedError
 from app.clock import get_now
@@ -109,5 +114,5 @@ def complete_authorization(
     except AuthorizationRefusedError:
         raise ApiError(400, "authorization_refused", "The agency refused code.") from None
     except AccelaError as error:
-        raise ApiError(502, "agency_unavailable", str(error)) from error
+        raise AgencyUnavailableError(error) from error
     return activate_link(user, agency, profile.external_id, tokens)

@@ -41,6 +41,11 @@ class LinkExpiredError(ApiError):
         super().__init__(409, "link_expired", "The agency link is not active; link it again.")
 
 
+class AgencyUnavailableError(ApiError):
+    def __init__(self, cause: AccelaError) -> None:
+        super().__init__(502, "agency_unavailable", str(cause))
+
+
 def build_accela_app() -> AccelaApp:
     settings = get_settings()
     return AccelaApp(

@@ -8,8 +8,6 @@ import logging
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import select
-
 from app.agencies.connections import LinkExpiredError, call_with_link
 from app.agency_writes.handler import AGENCY_REFUSED, WriteRefusedError
 from app.agency_writes.handlers import get_handler
@@ -25,14 +23,13 @@ from app.config import get_settings
 from app.extensions import db
 from app.models.agency import AgencyLink
 from app.models.agency_write import AgencyWrite
-from app.models.project import PermitAccess
+from app.projects.access import list_permit_links
 from app.transactions import commit
 
 logger = logging.getLogger(__name__)
 
 MIN_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(seconds=60)
-DEFINITE_REFUSALS = (accela.RefusedError, accela.ForbiddenError, accela.NotFoundError)
 
 
 def attempt_delivery(write: AgencyWrite) -> None:
@@ -60,13 +57,9 @@ def schedule_retry(write: AgencyWrite) -> None:
     write.next_attempt_at = now + min(max(now - write.created_at, MIN_RETRY_DELAY), MAX_RETRY_DELAY)
 
 
-def list_permit_links(write: AgencyWrite) -> list[AgencyLink]:
-    statement = select(AgencyLink).join(PermitAccess).filter_by(permit_id=write.permit_id)
-    return list(db.session.scalars(statement))
-
-
 def find_author_link(write: AgencyWrite) -> AgencyLink | None:
-    return next((link for link in list_permit_links(write) if link.user_id == write.user_id), None)
+    links = list_permit_links(write.permit_id)
+    return next((link for link in links if link.user_id == write.user_id), None)
 
 
 def fetch_listing(write: AgencyWrite, link: AgencyLink) -> accela.Listing[Any]:
@@ -89,7 +82,7 @@ def resolve_sent_write(write: AgencyWrite) -> None:
             abandon_write(write)
         return
 
-    links = [author_link, *list_permit_links(write)]
+    links = [author_link, *list_permit_links(write.permit_id)]
     link = next((link for link in links if link.status == "active"), author_link)
     listing = fetch_listing(write, link)
     if reconcile_write(write, listing) or not listing.is_complete:
@@ -110,7 +103,7 @@ def send_queued_write(write: AgencyWrite) -> None:
     handler.validate(write)
     try:
         listing = fetch_listing(write, link)
-    except DEFINITE_REFUSALS as error:
+    except accela.DENIAL_ERRORS as error:
         raise create_refusal(error) from error
     handler.prepare(write, listing)
     if mark_write_sent(write, [handler.get_item_key(item) for item in listing.items]):
@@ -135,7 +128,7 @@ def call_agency(write: AgencyWrite, link: AgencyLink, listing: accela.Listing[An
         result = call_with_link(
             link, lambda client: get_handler(write.kind).send(client, write, listing)
         )
-    except DEFINITE_REFUSALS as error:
+    except accela.DENIAL_ERRORS as error:
         raise create_refusal(error) from error
     except (
         accela.NotSentError,

@@ -4,7 +4,7 @@ from datetime import date
 from functools import partial
 from uuid import UUID
 
-from app.agencies.connections import call_with_link
+from app.agencies.connections import AgencyUnavailableError, call_with_link
 from app.background import run_with_timeout
 from app.clients import accela
 from app.clock import get_now
@@ -54,7 +54,7 @@ def get_available_dates(user: User, permit_id: UUID, type_name: str) -> list[dat
         # Otherwise one slow agency would use up the process's connections.
         return fetch_available_dates(user, permit, type_name, should_release_connection=True)
     except accela.AccelaError as error:
-        raise ApiError(502, "agency_unavailable", str(error)) from error
+        raise AgencyUnavailableError(error) from error
 
 
 def find_available_dates(user: User, permit: Permit, type_name: str) -> list[date] | None:

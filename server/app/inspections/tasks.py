@@ -18,6 +18,7 @@ from app.models.inspection import Inspection
 from app.models.project import PermitAccess
 from app.notifications.service import notify_inspection_event
 from app.polling.backoff import match_paused_agency
+from app.projects.access import list_permit_links
 from app.transactions import commit
 
 logger = logging.getLogger(__name__)
@@ -113,15 +114,11 @@ def save_failed_items(inspection: Inspection, failed_items: list[str]) -> None:
 def read_failed_items(inspection: Inspection) -> list[str]:
     """Read with any active link. An agency that shows none of them a checklist has no items."""
     external_id = str(inspection.external_id)
-    links = db.session.scalars(
-        select(AgencyLink)
-        .join(PermitAccess)
-        .where(PermitAccess.permit_id == inspection.permit_id, AgencyLink.status == "active")
-    ).all()
+    links = [link for link in list_permit_links(inspection.permit_id) if link.status == "active"]
     if not links:
         raise LinkExpiredError
     for link in links:
-        with suppress(accela.ForbiddenError, accela.NotFoundError, accela.RefusedError):
+        with suppress(*accela.DENIAL_ERRORS):
             listing = call_with_link(link, lambda client: client.list_failed_items(external_id))
             known_items = [] if listing.is_complete else inspection.failed_items
             return list(dict.fromkeys([*known_items, *listing.items]))

@@ -8,12 +8,10 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, selec
 from sqlalchemy.dialects.postgresql import insert
 
 from app.clients.accela import (
+    DENIAL_ERRORS,
     AccelaError,
-    ForbiddenError,
-    NotFoundError,
     NotSentError,
     RateLimitedError,
-    RefusedError,
     UnknownOutcomeError,
 )
 from app.clock import get_now
@@ -30,8 +28,6 @@ logger = logging.getLogger(__name__)
 AGENCY_UNAVAILABLE = "agency_unavailable"
 AGENCY_REFUSED = "agency_refused"
 
-# Accela answers 400 for some records that the account may not read.
-DENIAL_ERRORS = (ForbiddenError, NotFoundError, RefusedError)
 # Failures that concern the whole agency, not one account or record.
 OUTAGE_ERRORS = (NotSentError, UnknownOutcomeError, RateLimitedError)
 # After this many failures in a row, all of the agency's users are told that it is down.

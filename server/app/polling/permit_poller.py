@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from app.agencies.connections import LinkExpiredError, call_with_link
-from app.clients.accela import AccelaError, TokenExpiredError
+from app.clients.accela import DENIAL_ERRORS, AccelaError, TokenExpiredError
 from app.clock import get_now
 from app.config import get_settings
 from app.extensions import db
@@ -17,7 +17,6 @@ from app.locks import hold_available_record_locks
 from app.models.agency import AgencyLink
 from app.models.project import Permit, PermitAccess
 from app.polling.backoff import (
-    DENIAL_ERRORS,
     OUTAGE_ERRORS,
     OUTAGE_FAILURE_COUNT,
     is_agency_paused,

@@ -49,6 +49,12 @@ def get_active_link(user: User, permit: Permit) -> AgencyLink:
     return access.link
 
 
+def list_permit_links(permit_id: UUID) -> list[AgencyLink]:
+    """Return the links, active or not, that have access to the permit."""
+    statement = select(AgencyLink).join(PermitAccess).filter_by(permit_id=permit_id)
+    return list(db.session.scalars(statement))
+
+
 def lock_agency_projects(agency_id: str) -> None:
     """Serialize changes to the projects and access of agency_id until the transaction ends."""
     lock_id = func.hashtextextended(f"projects:{agency_id}", 0)

@@ -20,6 +20,7 @@ from app.clients.accela.entities import (
     Tokens,
 )
 from app.clients.accela.errors import (
+    DENIAL_ERRORS,
     AccelaError,
     AuthorizationRefusedError,
     ForbiddenError,
@@ -36,6 +37,7 @@ from app.clients.accela.errors import (
 from app.clients.accela.oauth import AccelaOAuth
 
 __all__ = [
+    "DENIAL_ERRORS",
     "AccelaApp",
     "AccelaClient",
     "AccelaError",

@@ -62,3 +62,8 @@ class AuthorizationRefusedError(AccelaError):
 
 class RefreshRefusedError(AccelaError):
     """The refresh token was rejected, so the user has to link the agency again."""
+
+
+# The agency will not perform the call for this account, and a retry does not help. Accela answers
+# 400 for some records that the account may not read.
+DENIAL_ERRORS = (ForbiddenError, NotFoundError, RefusedError)
