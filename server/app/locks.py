@@ -1,7 +1,7 @@
-"""PostgreSQL advisory locks that last across commits.
+"""PostgreSQL advisory locks, which PostgreSQL releases if the process dies.
 
-Each lock lives in a transaction on its own connection, so PostgreSQL releases it if the process
-dies. Rows that were loaded before the lock was acquired may be stale: read them again.
+A hold_* lock lives in a transaction on its own connection, so it lasts across commits. Rows that
+were loaded before a lock was acquired may be stale: read them again.
 """
 
 from collections.abc import Iterable, Iterator
@@ -9,7 +9,7 @@ from contextlib import AbstractContextManager, contextmanager
 from uuid import UUID
 
 from psycopg.errors import LockNotAvailable
-from sqlalchemy import func, select, text
+from sqlalchemy import ARRAY, Text, func, literal, select, text
 from sqlalchemy.exc import OperationalError
 
 from app.errors import ApiError
@@ -37,6 +37,12 @@ def hold_lock(name: str, timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS) -> It
                 raise LockTimeoutError(name) from None
             raise
         yield
+
+
+def acquire_transaction_locks(names: Iterable[str]) -> None:
+    """Lock names until the session's transaction ends. The sorted order prevents deadlocks."""
+    name = func.unnest(literal(sorted(names), ARRAY(Text))).column_valued()
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 def get_record_lock_name(permit_id: UUID) -> str:

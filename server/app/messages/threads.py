@@ -3,11 +3,12 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, and_, case, func, literal, or_, select
+from sqlalchemy import and_, case, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from app.extensions import db
+from app.locks import acquire_transaction_locks
 from app.models.agency import Agency
 from app.models.message import Thread
 from app.models.project import Contact, Permit, PermitAccess, PermitContact
@@ -17,10 +18,11 @@ from app.sync.tracking import record_changes
 
 def ensure_threads(project_ids: Iterable[UUID]) -> None:
     """Create the missing threads of project_ids. Call it last before commit()."""
-    project_ids = sorted(set(project_ids))
+    project_ids = set(project_ids)
     if not project_ids:
         return
-    lock_project_threads(project_ids)
+    # Of two users who join at once, the second must see the first.
+    acquire_transaction_locks(f"threads:{project_id}" for project_id in project_ids)
 
     own, other = aliased(Contact), aliased(Contact)
     is_inspector = other.role == "inspector"
@@ -54,10 +56,3 @@ def ensure_threads(project_ids: Iterable[UUID]) -> None:
         .returning(Thread.id)
     )
     record_changes(Thread, db.session.scalars(statement))
-
-
-def lock_project_threads(sorted_project_ids: list[UUID]) -> None:
-    """Lock until the commit: of two users who join at once, the second must see the first."""
-    names = literal([f"threads:{project_id}" for project_id in sorted_project_ids], ARRAY(Text))
-    name = func.unnest(names).column_valued()
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))

@@ -3,11 +3,12 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 
 from app.agencies.connections import LinkExpiredError
 from app.errors import NotFoundError
 from app.extensions import db
+from app.locks import acquire_transaction_locks
 from app.models.agency import AgencyLink
 from app.models.project import Permit, PermitAccess, Project
 from app.models.user import User
@@ -57,8 +58,7 @@ def list_permit_links(permit_id: UUID) -> list[AgencyLink]:
 
 def lock_agency_projects(agency_id: str) -> None:
     """Serialize changes to the projects and access of agency_id until the transaction ends."""
-    lock_id = func.hashtextextended(f"projects:{agency_id}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    acquire_transaction_locks([f"projects:{agency_id}"])
 
 
 def lock_link_projects(link: AgencyLink) -> bool:
