@@ -9,6 +9,8 @@ from typing import Any
 from flask import current_app, render_template
 from flask_mail import Connection, Message
 
+from app.text import collapse_whitespace
+
 logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SECONDS = 10
@@ -59,7 +61,7 @@ class VerifiedConnection(Connection):
 
 def encode_subject(subject: str) -> str:
     """Return the header value that a mail client shows as subject, on one line."""
-    line = " ".join(subject.split())
+    line = collapse_whitespace(subject)
     if line.isascii() and "=?" not in line:
         return line
     # Flask-Mail's own encoding is folded a second time when sent, which drops spaces.

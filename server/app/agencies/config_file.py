@@ -19,6 +19,7 @@ from pydantic import (
 )
 
 from app.models.project import PermitStatus
+from app.text import collapse_whitespace
 
 WEEKDAY_NAMES = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"]
 TIME_PATTERN = re.compile(r"(\d{1,2})(?::(\d\d))?(?::00)?\s*([ap]m)?")
@@ -32,9 +33,8 @@ def fold_case(value: Any) -> Any:
     return value.strip().casefold() if isinstance(value, str) else value
 
 
-def collapse_whitespace(value: Any) -> Any:
-    """Also replaces the no-break spaces of text that was pasted from a web page."""
-    return " ".join(value.split()) if isinstance(value, str) else value
+def clean_name(value: Any) -> Any:
+    return collapse_whitespace(value) if isinstance(value, str) else value
 
 
 def reject_boolean(value: Any) -> Any:
@@ -81,7 +81,7 @@ def parse_time(value: Any) -> time:
     return time(int(hour), int(minute))
 
 
-Name = Annotated[str, Field(min_length=1), BeforeValidator(collapse_whitespace)]
+Name = Annotated[str, Field(min_length=1), BeforeValidator(clean_name)]
 Hours = Annotated[int, Field(ge=0, le=720), BeforeValidator(reject_boolean)]
 Days = Annotated[int, Field(gt=0, le=3650), BeforeValidator(reject_boolean)]
 ClockTime = Annotated[time, BeforeValidator(parse_time)]

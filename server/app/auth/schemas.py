@@ -5,8 +5,9 @@ from email_validator import EmailNotValidError, validate_email
 from marshmallow import ValidationError, fields, validate
 
 from app.api import CamelCaseSchema, Text
-from app.inspections.request_rules import is_valid_phone
+from app.phone_numbers import is_valid_phone
 from app.sync.entities.accounts import NotificationSettingsSchema, UserSchema
+from app.text import collapse_whitespace
 
 MAX_NAME_LENGTH = 80
 
@@ -34,7 +35,7 @@ class DisplayName(Text):
     """A name on one line."""
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
-        name = " ".join(super()._deserialize(value, *args, **kwargs).split())
+        name = collapse_whitespace(super()._deserialize(value, *args, **kwargs))
         if not name:
             raise ValidationError("required")
         return validate.Length(max=MAX_NAME_LENGTH, error="too_long")(name)

@@ -4,9 +4,9 @@ from datetime import date
 
 from app.clients.accela import Booking
 from app.inspections.date_rules import get_window_times
-from app.inspections.request_rules import get_phone_digits
 from app.models.inspection import Inspection
 from app.models.user import User
+from app.phone_numbers import get_phone_digits
 from app.projects.inspection_types import get_inspection_type
 
 WINDOW_LABELS = {"am": "Morning (AM)", "pm": "Afternoon (PM)", "any": "Any time"}

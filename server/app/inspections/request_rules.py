@@ -1,6 +1,5 @@
 """Pure rules for the request form. The app repeats them offline, from the same table of cases."""
 
-import re
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -10,13 +9,10 @@ from app.inspections.date_rules import get_date_error_code
 from app.inspections.status_rules import BOOKED_STATUSES
 from app.models.inspection import Inspection, InspectionWindow
 from app.models.project import BOOKABLE_PERMIT_STATUSES, Permit
+from app.phone_numbers import is_valid_phone
 
 MAX_NAME_LENGTH = 100
 MAX_NOTES_LENGTH = 500
-MAX_PHONE_LENGTH = 50
-MIN_PHONE_DIGITS = 7
-MAX_PHONE_DIGITS = 15
-PHONE_EXTENSION_PATTERN = re.compile(r"(?:extension|ext\.?|x|#)\s*[0-9]+\s*$", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -31,17 +27,6 @@ class InspectionRequest:
     site_contact_name: str
     site_contact_phone: str
     notes: str | None
-
-
-def get_phone_digits(phone: str) -> str:
-    """Return the digits of phone without its extension."""
-    return re.sub(r"[^0-9]", "", PHONE_EXTENSION_PATTERN.sub("", phone))
-
-
-def is_valid_phone(phone: str) -> bool:
-    has_letters = re.search(r"[A-Za-z]", PHONE_EXTENSION_PATTERN.sub("", phone))
-    has_valid_digit_count = MIN_PHONE_DIGITS <= len(get_phone_digits(phone)) <= MAX_PHONE_DIGITS
-    return has_valid_digit_count and not has_letters and len(phone) <= MAX_PHONE_LENGTH
 
 
 def get_permit_error_code(permit: Permit) -> str | None:

@@ -3,6 +3,8 @@
 import re
 import secrets
 
+from app.text import collapse_whitespace
+
 TAG_PREFIX = "GT-"
 # Staff may retype a tag, so it has no characters that look alike.
 TAG_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -44,7 +46,7 @@ def find_tags(comment_text: str) -> set[str]:
 
 def find_own_comment_tag(comment_text: str) -> str | None:
     """Return the tag if build_comment wrote comment_text, even if its whitespace has changed."""
-    match = OWN_COMMENT_PATTERN.fullmatch(" ".join(comment_text.split()))
+    match = OWN_COMMENT_PATTERN.fullmatch(collapse_whitespace(comment_text))
     return match["tag"] if match else None
 
 

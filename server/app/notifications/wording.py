@@ -8,6 +8,7 @@ from app.models.message import Message
 from app.models.notification import NotificationKind, NotificationTone
 from app.models.project import Permit, Project
 from app.models.user import User
+from app.text import truncate_text
 
 MAX_EXCERPT_LENGTH = 300
 SEPARATOR = " · "
@@ -56,12 +57,6 @@ def build_body(
         return wording.detail
     job_details = [nickname and project.address, f"Permit {permit.number}", project.agency.name]
     return "\n".join(filter(None, [wording.detail, SEPARATOR.join(filter(None, job_details))]))
-
-
-def truncate_text(text: str) -> str:
-    if len(text) <= MAX_EXCERPT_LENGTH:
-        return text
-    return text[: MAX_EXCERPT_LENGTH - 1].rstrip() + "…"
 
 
 def format_count(count: int, noun: str) -> str:
@@ -130,7 +125,7 @@ def describe_result(inspection: Inspection) -> Wording:
     if inspection.failed_items:
         lines.append(f"{format_count(len(inspection.failed_items), 'item')} to correct.")
     if inspection.result_comments:
-        lines.append(truncate_text(inspection.result_comments))
+        lines.append(truncate_text(inspection.result_comments, MAX_EXCERPT_LENGTH))
     return Wording(f"{label}: {inspection.type}", " ".join(lines), tone)
 
 
@@ -155,7 +150,8 @@ def describe_change_refusal(inspection: Inspection, action: str, reason: str | N
 def describe_message(message: Message) -> Wording:
     photo_count = len(message.attachments)
     photos = f"Sent {format_count(photo_count, 'photo')}." if photo_count else ""
-    detail = "\n".join(filter(None, [truncate_text(message.body), photos]))
+    excerpt = truncate_text(message.body, MAX_EXCERPT_LENGTH)
+    detail = "\n".join(filter(None, [excerpt, photos]))
     return Wording(message.sender.name, detail)
 
 

@@ -5,9 +5,9 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 from app.clients.accela import RecordContact
-from app.clients.accela.values import normalize_words
 from app.models.project import Permit
 from app.models.user import User
+from app.text import normalize_words
 
 
 @dataclass

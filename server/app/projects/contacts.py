@@ -8,7 +8,6 @@ from uuid import UUID, uuid4
 from sqlalchemy import select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
-from app.clients.accela.values import normalize_words
 from app.extensions import db
 from app.models.inspection import Inspection
 from app.models.project import Contact, Permit, PermitAccess, PermitContact
@@ -16,6 +15,7 @@ from app.models.user import User
 from app.projects.contact_rules import Contractor, list_contractors
 from app.sql import match_any
 from app.sync.tracking import record_changes
+from app.text import normalize_words
 
 
 class Inspector(NamedTuple):

@@ -7,11 +7,12 @@ from uuid import uuid4
 
 import pytest
 
-from app.inspections.request_rules import get_phone_digits, get_request_errors
+from app.inspections.request_rules import get_request_errors
 from app.inspections.schemas import InspectionRequestSchema
 from app.models.agency import Agency
 from app.models.inspection import Inspection
 from app.models.project import Permit
+from app.phone_numbers import get_phone_digits
 
 TABLE_PATH = Path(__file__).parents[3] / "tests" / "cases" / "requestValidation.json"
 TABLE = json.loads(TABLE_PATH.read_text(encoding="utf-8"))

@@ -11,8 +11,8 @@ from app.clients.accela.values import (
     get_objects,
     get_text,
     join_words,
-    normalize_words,
 )
+from app.text import normalize_words
 
 UPPERCASE_WORDS = frozenset({"NE", "NW", "SE", "SW", "NB", "SB", "EB", "WB", "US", "SR", "PO"})
 ORDINAL_PATTERN = re.compile(r"\d+(ST|ND|RD|TH)")

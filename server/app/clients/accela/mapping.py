@@ -5,7 +5,8 @@ from collections.abc import Mapping
 from typing import get_args
 
 from app.clients.accela.entities import InspectionResult, InspectionStatus, PermitStatus
-from app.clients.accela.values import JsonObject, get_code, normalize_words, parse_date
+from app.clients.accela.values import JsonObject, get_code, parse_date
+from app.text import normalize_words
 
 Outcome = tuple[InspectionStatus, InspectionResult]
 

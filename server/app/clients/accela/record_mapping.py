@@ -21,12 +21,12 @@ from app.clients.accela.values import (
     get_objects,
     get_text,
     join_words,
-    normalize_words,
     parse_date,
     parse_timestamp,
     require_text,
     strip_markup,
 )
+from app.text import normalize_words
 
 CITIZEN_AUTHOR_PREFIX = "PUBLICUSER"
 BLOCKING_SEVERITIES = ("hold", "lock")

@@ -8,6 +8,8 @@ from zoneinfo import ZoneInfo
 
 import nh3
 
+from app.text import collapse_whitespace, truncate_text
+
 JsonObject = dict[str, Any]
 
 MAX_REASON_LENGTH = 500
@@ -58,18 +60,11 @@ def join_words(*values: Any) -> str | None:
     return " ".join(filter(None, map(get_text, values))) or None
 
 
-def normalize_words(text: str | None) -> str:
-    """Return text in lower case, with each run of punctuation and spaces as one space."""
-    return " ".join(re.findall(r"[^\W_]+", (text or "").casefold()))
-
-
 def strip_markup(value: Any) -> str | None:
     """Return an agency's HTML message as one line of at most MAX_REASON_LENGTH characters."""
     spaced_markup = BLOCK_TAG_PATTERN.sub(r" \g<0>", get_text(value) or "")
-    text = " ".join(html.unescape(nh3.clean(spaced_markup, tags=set())).split())
-    if len(text) > MAX_REASON_LENGTH:
-        return text[: MAX_REASON_LENGTH - 1].rstrip() + "…"
-    return text or None
+    text = collapse_whitespace(html.unescape(nh3.clean(spaced_markup, tags=set())))
+    return truncate_text(text, MAX_REASON_LENGTH) or None
 
 
 def parse_date(value: Any) -> date | None:

@@ -5,7 +5,8 @@ from hypothesis import strategies as st
 
 from app.clients.accela import Tenant, inspection_mapping, record_mapping
 from app.clients.accela.mapping import PASS_WORDINGS, map_inspection_status
-from app.clients.accela.values import MAX_REASON_LENGTH, normalize_words, strip_markup
+from app.clients.accela.values import MAX_REASON_LENGTH, strip_markup
+from app.text import normalize_words
 
 TENANT = Tenant("RIVERTON", "TEST", ZoneInfo("America/Los_Angeles"))
 SETTINGS = settings(max_examples=150, deadline=None, database=None)
