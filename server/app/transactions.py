@@ -23,15 +23,12 @@ def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
 
 
-def run_after_commit(callback: Callable[[], object]) -> None:
-    """Run callback after the next commit(). A rollback discards it; its failure is only logged."""
-    db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+def enqueue_after_commit(task: Task, *args: Any) -> None:
+    """Enqueue task after the next commit(). A rollback or a Redis outage drops it.
 
-
-def enqueue_after_commit(task: Task, *args: Any, countdown: float | None = None) -> None:
-    """Enqueue task after the next commit(). It is dropped if Redis is down, so beat must resume."""
-    publish = partial(task.apply_async, args, countdown=countdown)
-    run_after_commit(partial(publish_if_available, publish))
+    Beat must therefore be able to resume the task's work.
+    """
+    db.session.info.setdefault(CALLBACKS_KEY, []).append(partial(task.apply_async, args))
 
 
 def publish_if_available(publish: Callable[[], object]) -> None:
@@ -49,11 +46,10 @@ def commit() -> None:
 
     if changed_user_ids:
         rooms = [get_user_room(user_id) for user_id in changed_user_ids]
-        publish = partial(socketio.emit, "changed", to=rooms)
-        callbacks.insert(0, partial(publish_if_available, publish))
+        callbacks.insert(0, partial(socketio.emit, "changed", to=rooms))
     for callback in callbacks:
         try:
-            callback()
+            publish_if_available(callback)
         except Exception:
             logger.exception("Side effect failed after commit")
 

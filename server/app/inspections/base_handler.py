@@ -4,10 +4,11 @@ from datetime import date
 from typing import Generic
 
 from app.agency_writes.handler import Result, WriteHandler, WriteRefusedError
-from app.clients.accela import AccelaClient, AgencyInspection, Listing
+from app.clients.accela import AccelaClient, AgencyInspection, Booking, Listing
 from app.clock import get_now
 from app.extensions import db
 from app.inspections.available_dates import fetch_available_dates
+from app.inspections.bookings import build_booking
 from app.inspections.date_rules import get_date_error_code
 from app.inspections.matching import list_untracked_items
 from app.inspections.queries import list_permit_inspections
@@ -35,6 +36,17 @@ def get_subject(write: AgencyWrite) -> Inspection:
 
 def get_author(write: AgencyWrite) -> User:
     return db.session.get_one(User, write.user_id)
+
+
+def list_other_inspections(write: AgencyWrite) -> list[Inspection]:
+    """Return the permit's inspections without the write's subject."""
+    inspections = list_permit_inspections(write.permit_id)
+    return [inspection for inspection in inspections if inspection.id != write.subject_id]
+
+
+def build_write_booking(write: AgencyWrite, notes: str | None) -> Booking:
+    day, window = get_requested_date(write), write.payload["window"]
+    return build_booking(get_subject(write), get_author(write), day, window, notes)
 
 
 def refuse_on_error(error_code: str | None) -> None:
@@ -73,7 +85,7 @@ class InspectionWriteHandler(WriteHandler[AgencyInspection, Result], Generic[Res
     ) -> list[AgencyInspection]:
         """Return the new or changed items of the subject's type that no other inspection has."""
         subject = get_subject(write)
-        others = [item for item in list_permit_inspections(write.permit_id) if item is not subject]
+        others = list_other_inspections(write)
         return [
             item
             for item in list_untracked_items(self.list_new_items(write, listing), others)

@@ -9,14 +9,13 @@ from app.inspections.agency_updates import apply_agency_listings
 from app.inspections.base_handler import (
     CONFIRMATION_POLL_DELAY_SECONDS,
     InspectionWriteHandler,
-    get_author,
+    build_write_booking,
     get_requested_date,
     get_subject,
     refuse_on_error,
     validate_date,
     verify_date_availability,
 )
-from app.inspections.bookings import build_booking
 from app.inspections.change_rules import get_change_error_code
 from app.inspections.transitions import append_event, mark_cancelled, mark_requested
 from app.models.agency_write import AgencyWrite
@@ -70,13 +69,7 @@ class RescheduleHandler(ChangeHandler[AgencyInspection]):
         subject = get_subject(write)
         # A booking from outside the app keeps the comment that it was made with.
         item = None if subject.site_contact_name else find_item(subject, listing)
-        booking = build_booking(
-            subject,
-            get_author(write),
-            get_requested_date(write),
-            write.payload["window"],
-            item.request_comment if item else subject.notes,
-        )
+        booking = build_write_booking(write, item.request_comment if item else subject.notes)
         return client.reschedule_inspection(str(subject.external_id), booking)
 
     def find_result(

@@ -6,10 +6,9 @@ from sqlalchemy import select
 from app.errors import NotFoundError
 from app.extensions import db
 from app.models.inspection import Inspection
-from app.models.project import PermitAccess
 from app.models.user import User
 from app.sql import match_any
-from app.sync.entities.inspections import IS_CONFIRMED
+from app.sync.entities.inspections import INSPECTIONS
 
 
 def list_permit_inspections(permit_id: UUID) -> list[Inspection]:
@@ -27,11 +26,11 @@ def group_inspections_by_permit(permit_ids: Collection[UUID]) -> dict[UUID, list
 
 def get_visible_inspection(user: User, inspection_id: UUID) -> Inspection:
     """Return the inspection, or raise NotFoundError if user may not see it."""
+    viewers = INSPECTIONS.viewers.c
     inspection = db.session.scalar(
         select(Inspection)
-        .join(PermitAccess, PermitAccess.permit_id == Inspection.permit_id)
-        .where(Inspection.id == inspection_id, PermitAccess.user_id == user.id)
-        .where(IS_CONFIRMED | (Inspection.requested_by_user_id == user.id))
+        .join(INSPECTIONS.viewers, viewers.entity_id == Inspection.id)
+        .where(Inspection.id == inspection_id, viewers.user_id == user.id)
     )
     if inspection is None:
         raise NotFoundError("Inspection")

@@ -6,14 +6,14 @@ from app.inspections.agency_updates import apply_agency_listings
 from app.inspections.base_handler import (
     CONFIRMATION_POLL_DELAY_SECONDS,
     InspectionWriteHandler,
-    get_author,
+    build_write_booking,
     get_requested_date,
     get_subject,
+    list_other_inspections,
     refuse_on_error,
     validate_date,
     verify_date_availability,
 )
-from app.inspections.bookings import build_booking
 from app.inspections.matching import list_untracked_items
 from app.inspections.queries import list_permit_inspections
 from app.inspections.request_rules import get_permit_error_code, get_type_error_code
@@ -32,21 +32,14 @@ class RequestHandler(InspectionWriteHandler[AgencyInspection]):
         """The agency allows duplicates, so look for one that was booked since the last poll."""
         verify_date_availability(write)
         apply_agency_listings({write.permit: listing})
-        subject = get_subject(write)
-        others = [item for item in list_permit_inspections(write.permit_id) if item is not subject]
-        refuse_on_error(get_type_error_code(subject.type, write.permit, others))
+        others = list_other_inspections(write)
+        refuse_on_error(get_type_error_code(get_subject(write).type, write.permit, others))
 
     def send(
         self, client: AccelaClient, write: AgencyWrite, listing: Listing[AgencyInspection]
     ) -> AgencyInspection:
         subject = get_subject(write)
-        booking = build_booking(
-            subject,
-            get_author(write),
-            get_requested_date(write),
-            write.payload["window"],
-            subject.notes,
-        )
+        booking = build_write_booking(write, subject.notes)
         placeholder_ids = (
             item.external_id
             for item in list_untracked_items(

@@ -10,11 +10,20 @@ from app.errors import ApiError, NotFoundError
 from app.extensions import db
 from app.messages.agency_delivery import queue_agency_writes
 from app.messages.history import advance_last_message_time, append_message, lock_thread
-from app.messages.participants import get_participant, require_write_permission
+from app.messages.participants import Participant, get_participant, require_write_permission
 from app.models.message import Message
 from app.models.user import User
 from app.sql import match_any
 from app.transactions import commit
+
+
+def find_own_message(participant: Participant, message_id: UUID) -> Message | None:
+    """Raise NotFoundError if message_id belongs to another sender or thread."""
+    message = db.session.get(Message, message_id)
+    expected_ids = (participant.thread.id, participant.contact_id)
+    if message and (message.thread_id, message.sender_id) != expected_ids:
+        raise NotFoundError("Message")
+    return message
 
 
 def send_message(
@@ -24,9 +33,7 @@ def send_message(
     participant = get_participant(user, thread_id)
     thread = participant.thread
     lock_thread(thread)
-    message = db.session.get(Message, message_id)
-    if message and (message.thread_id, message.sender_id) != (thread_id, participant.contact_id):
-        raise NotFoundError("Message")
+    message = find_own_message(participant, message_id)
     if message and message.state != "failed":
         return
 
@@ -56,8 +63,8 @@ def discard_message(user: User, thread_id: UUID, message_id: UUID) -> None:
     participant = get_participant(user, thread_id)
     thread = participant.thread
     lock_thread(thread)
-    message = db.session.get(Message, message_id)
-    if not message or (message.thread_id, message.sender_id) != (thread_id, participant.contact_id):
+    message = find_own_message(participant, message_id)
+    if message is None:
         raise NotFoundError("Message")
     if message.state != "failed":
         reason = f"Only a failed message can be discarded; state={message.state}."

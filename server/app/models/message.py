@@ -31,7 +31,6 @@ class Thread(UuidPrimaryKey, Base):
 
     project: Mapped[Project] = relationship()
     permit: Mapped[Permit | None] = relationship()
-    first_contact: Mapped[Contact] = relationship(foreign_keys=first_contact_id)
     second_contact: Mapped[Contact] = relationship(foreign_keys=second_contact_id)
 
 

@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 
-from app.models.inspection import Inspection, InspectionResult
+from app.inspections.status_rules import BOOKED_STATUSES
+from app.models.inspection import Inspection, InspectionResult, PendingAction
 from app.models.message import Message
 from app.models.notification import NotificationKind, NotificationTone
 from app.models.project import Permit, Project
@@ -30,7 +31,6 @@ REFUSAL_EXPLANATIONS = {
     "duplicate_request": "This inspection is already requested on the permit.",
     "permit_not_bookable": "The permit isn’t open for inspections.",
     "type_not_allowed": "The permit doesn’t allow this type of inspection.",
-    "link_expired": "Your link to the agency expired before the request could be sent.",
 }
 
 
@@ -129,7 +129,9 @@ def describe_result(inspection: Inspection) -> Wording:
     return Wording(f"{label}: {inspection.type}", " ".join(lines), tone)
 
 
-def describe_booking_change(inspection: Inspection, action: str, author: User | None) -> Wording:
+def describe_booking_change(
+    inspection: Inspection, action: PendingAction, author: User | None
+) -> Wording:
     """author is None if their account was deleted while the change was being delivered."""
     name = author.display_name if author else "Another contractor"
     if action == "cancel":
@@ -140,10 +142,12 @@ def describe_booking_change(inspection: Inspection, action: str, author: User | 
     return Wording(heading, detail, "warning")
 
 
-def describe_change_refusal(inspection: Inspection, action: str, reason: str | None) -> Wording:
+def describe_change_refusal(
+    inspection: Inspection, action: PendingAction, reason: str | None
+) -> Wording:
     heading = f"{'Not cancelled' if action == 'cancel' else 'Not moved'}: {inspection.type}"
-    is_open = inspection.status in ("requested", "scheduled")
-    sentences = ["Your booking stands." if is_open else None, reason]
+    is_booked = inspection.status in BOOKED_STATUSES
+    sentences = ["Your booking stands." if is_booked else None, reason]
     return Wording(heading, " ".join(filter(None, sentences)), "danger")
 
 

@@ -100,22 +100,22 @@ def poll_with_link(agency_id: str, link_id: UUID, other_readers: Readers) -> Rea
     The record locks are held from before the fetch until after the commit. A sender holds the
     same lock, so a list that predates a write is never applied after it.
     """
-    retries = {permit_id: link_ids for permit_id, link_ids in other_readers.items() if link_ids}
     with hold_available_record_locks(other_readers) as permit_ids:
         if busy_ids := other_readers.keys() - set(permit_ids):
             request_polls(busy_ids, BUSY_RECORD_DELAY_SECONDS)
             commit()
+        retries = {key: other_readers[key] for key in permit_ids if other_readers[key]}
         link = db.session.get(AgencyLink, link_id)
         if link is None or not permit_ids:
-            return {key: retries[key] for key in permit_ids if key in retries}
+            return retries
         try:
             snapshots = call_with_link(link, partial(fetch_snapshots, load_targets(permit_ids)))
         except LinkExpiredError:
-            return {key: retries[key] for key in permit_ids if key in retries}
+            return retries
         except TokenExpiredError:
             # The agency rejects even a new token, and each attempt costs a refresh.
             postpone_failed_polls(set(permit_ids) - retries.keys())
-            return {key: retries[key] for key in permit_ids if key in retries}
+            return retries
 
         denied_ids = retries.keys() & {
             item.target.permit_id
