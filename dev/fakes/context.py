@@ -29,7 +29,7 @@ class FakesContext:
     lock: RLock = field(default_factory=RLock)
 
     def get_local_now(self, agency_id: str) -> datetime:
-        return get_agency(agency_id).to_local(self.clock.get_now())
+        return get_agency(agency_id).convert_to_local_time(self.clock.get_now())
 
     def save_snapshot(self) -> None:
         if self.snapshot_path is None:

@@ -39,7 +39,9 @@ def validate_rate_limit(value: str) -> str:
     return value
 
 
-BaseUrl = Annotated[str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda u: u.rstrip("/"))]
+BaseUrl = Annotated[
+    str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
+]
 RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 CommaList = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
 
@@ -132,8 +134,8 @@ def load_settings(overrides: dict[str, Any]) -> Settings:
     try:
         return Settings(**overrides)
     except ValidationError as error:
-        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise ConfigurationError("Invalid configuration. " + "; ".join(problems)) from None
+        messages = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise ConfigurationError("Invalid configuration. " + "; ".join(messages)) from None
 
 
 def get_settings() -> Settings:

@@ -39,7 +39,7 @@ class Agency(BaseModel):
     inspection_statuses: dict[str, str]
     checklist_statuses: dict[str, str]
 
-    def to_local(self, instant: datetime) -> datetime:
+    def convert_to_local_time(self, instant: datetime) -> datetime:
         return instant.astimezone(self.timezone).replace(tzinfo=None, microsecond=0)
 
     def is_business_day(self, day: date) -> bool:

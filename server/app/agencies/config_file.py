@@ -93,7 +93,7 @@ Status = TypeVar("Status")
 Overrides = Annotated[dict[str, Annotated[Status, FoldedCase]], BeforeValidator(fold_keys)]
 
 
-class Table(BaseModel):
+class TomlTable(BaseModel):
     """A TOML table whose keys are case-insensitive."""
 
     model_config = ConfigDict(extra="forbid", str_strip_whitespace=True)
@@ -104,7 +104,7 @@ class Table(BaseModel):
         return fold_keys(table)
 
 
-class TimeRange(Table):
+class TimeRange(TomlTable):
     start: ClockTime
     end: ClockTime
 
@@ -115,17 +115,17 @@ class TimeRange(Table):
         return self
 
 
-class WindowHours(Table):
+class WindowHours(TomlTable):
     am: TimeRange = TimeRange(start=time(8), end=time(12))
     pm: TimeRange = TimeRange(start=time(12), end=time(17))
 
 
-class ClosedDate(Table):
+class ClosedDate(TomlTable):
     date: date
     name: Name = "Office closed"
 
 
-class AgencyDefinition(Table):
+class AgencyDefinition(TomlTable):
     id: Annotated[str, Field(pattern=r"^[a-z0-9][a-z0-9_-]{0,63}$"), FoldedCase]
     name: Name
     jurisdiction: Name
@@ -148,7 +148,7 @@ class AgencyDefinition(Table):
     permit_validity_days: Days | None = None
 
 
-class AgencyFile(Table):
+class AgencyFile(TomlTable):
     agencies: list[AgencyDefinition] = Field(min_length=1)
 
     @model_validator(mode="after")
@@ -159,12 +159,12 @@ class AgencyFile(Table):
         return self
 
 
-def format_problem(problem: Any) -> str:
+def format_validation_error(details: Any) -> str:
     location = " ".join(
-        f"#{part + 1}" if isinstance(part, int) else part for part in problem["loc"]
+        f"#{part + 1}" if isinstance(part, int) else part for part in details["loc"]
     )
-    value = "" if isinstance(problem["input"], dict) else f" = {problem['input']!r}"
-    return f"{location}{value}: {problem['msg'].removeprefix('Value error, ')}"
+    value = "" if isinstance(details["input"], dict) else f" = {details['input']!r}"
+    return f"{location}{value}: {details['msg'].removeprefix('Value error, ')}"
 
 
 def load_agency_file(path: Path) -> list[AgencyDefinition]:
@@ -175,5 +175,5 @@ def load_agency_file(path: Path) -> list[AgencyDefinition]:
     except tomllib.TOMLDecodeError as error:
         raise AgencyFileError(f"{path} is not valid TOML: {error}.") from None
     except ValidationError as error:
-        problems = "\n".join(f"  {format_problem(problem)}" for problem in error.errors())
-        raise AgencyFileError(f"{path} is invalid:\n{problems}") from None
+        messages = "\n".join(f"  {format_validation_error(details)}" for details in error.errors())
+        raise AgencyFileError(f"{path} is invalid:\n{messages}") from None

@@ -49,7 +49,7 @@ def create_code(email: str) -> tuple[SignInCode, str]:
 
 
 def send_code(email: str) -> None:
-    """Mail a code within the request, so that the user hears of a failure at once."""
+    """Mail a code within the request, so that the response reports a delivery failure."""
     row, code = create_code(email)
     try:
         send_mail(

@@ -1,4 +1,4 @@
-"""Brings permits' inspections in line with the agency's lists."""
+"""Updates permits' inspections from the agency's lists."""
 
 from collections.abc import Mapping
 from datetime import timedelta
@@ -15,7 +15,7 @@ from app.inspections.queries import group_inspections_by_permit
 from app.inspections.status_rules import (
     NOTIFICATION_KINDS,
     RESULTS_WITH_FAILED_ITEMS,
-    Progress,
+    InspectionProgress,
     get_change_event,
 )
 from app.inspections.tasks import fetch_failed_items
@@ -38,7 +38,7 @@ MAX_RESULT_NOTIFICATION_DELAY = timedelta(minutes=2)
 ANNOUNCED_IMPORT_EVENTS = ("scheduled", "completed")
 
 
-class Update(NamedTuple):
+class InspectionUpdate(NamedTuple):
     inspection: Inspection
     # The event to announce.
     event: TimelineEventName | None
@@ -68,13 +68,13 @@ def apply_agency_listings(listings: Mapping[Permit, Listing[AgencyInspection]]) 
         if permit.last_polled_at is not None:
             for update in updates:
                 announce_event(update.inspection, update.event)
-        if are_failed_items_urgent([update.inspection for update in updates]):
+        if should_fetch_failed_items_now([update.inspection for update in updates]):
             enqueue_after_commit(fetch_failed_items, str(permit.id))
 
 
 def apply_listing(
     permit: Permit, inspections: list[Inspection], listing: Listing[AgencyInspection]
-) -> list[Update]:
+) -> list[InspectionUpdate]:
     matches = match_inspections(inspections, listing)
     return [
         *(update_inspection(permit, inspection, item) for inspection, item in matches.pairs),
@@ -83,15 +83,17 @@ def apply_listing(
     ]
 
 
-def update_inspection(permit: Permit, inspection: Inspection, item: AgencyInspection) -> Update:
+def update_inspection(
+    permit: Permit, inspection: Inspection, item: AgencyInspection
+) -> InspectionUpdate:
     previous_progress = get_progress(inspection)
     set_external_id(inspection, item.external_id)
     copy_item(permit, inspection, item)
     event = record_progress(inspection, previous_progress)
-    return Update(inspection, event, find_new_inspector(permit, inspection, item))
+    return InspectionUpdate(inspection, event, find_new_inspector(permit, inspection, item))
 
 
-def import_inspection(permit: Permit, item: AgencyInspection) -> Update:
+def import_inspection(permit: Permit, item: AgencyInspection) -> InspectionUpdate:
     """Add a booking that was made outside the app. Its timeline has the times that are known."""
     # Rows that set the same columns share one INSERT, so none of these is left to its default.
     inspection = Inspection(
@@ -114,13 +116,15 @@ def import_inspection(permit: Permit, item: AgencyInspection) -> Update:
     if event is not None:
         append_event(inspection, event, inspection.completed_at)
     announced_event = event if event in ANNOUNCED_IMPORT_EVENTS else None
-    return Update(inspection, announced_event, find_new_inspector(permit, inspection, item))
+    return InspectionUpdate(
+        inspection, announced_event, find_new_inspector(permit, inspection, item)
+    )
 
 
-def close_removed_inspection(inspection: Inspection) -> Update:
+def close_removed_inspection(inspection: Inspection) -> InspectionUpdate:
     previous_progress = get_progress(inspection)
     mark_cancelled(inspection)
-    return Update(inspection, record_progress(inspection, previous_progress))
+    return InspectionUpdate(inspection, record_progress(inspection, previous_progress))
 
 
 def copy_item(permit: Permit, inspection: Inspection, item: AgencyInspection) -> None:
@@ -143,20 +147,24 @@ def find_new_inspector(
     return Inspector(permit, item.inspector_external_id, item.inspector_name)
 
 
-def assign_inspector_contacts(updates: list[Update]) -> None:
-    contacts = ensure_inspector_contacts({u.new_inspector for u in updates if u.new_inspector})
+def assign_inspector_contacts(updates: list[InspectionUpdate]) -> None:
+    contacts = ensure_inspector_contacts(
+        {item.new_inspector for item in updates if item.new_inspector}
+    )
     for update in updates:
         if update.new_inspector:
             update.inspection.inspector_contact_id = contacts[update.new_inspector].id
 
 
-def get_progress(inspection: Inspection) -> Progress:
-    return Progress(
+def get_progress(inspection: Inspection) -> InspectionProgress:
+    return InspectionProgress(
         inspection.status, inspection.result, inspection.scheduled_at, inspection.preferred_date
     )
 
 
-def record_progress(inspection: Inspection, previous: Progress) -> TimelineEventName | None:
+def record_progress(
+    inspection: Inspection, previous: InspectionProgress
+) -> TimelineEventName | None:
     """Append the change since previous to the timeline, and return its event."""
     event = get_change_event(previous, get_progress(inspection))
     if event:
@@ -173,7 +181,7 @@ def announce_event(inspection: Inspection, event: TimelineEventName | None) -> N
         inspection.result_notification_due_at = get_now() + MAX_RESULT_NOTIFICATION_DELAY
 
 
-def are_failed_items_urgent(inspections: list[Inspection]) -> bool:
+def should_fetch_failed_items_now(inspections: list[Inspection]) -> bool:
     """Old failures of a type that has passed are left to beat, which fetches them gradually."""
     passed_types = {item.type for item in inspections if item.result == "pass"}
     return any(

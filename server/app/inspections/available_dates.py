@@ -57,7 +57,7 @@ def get_available_dates(user: User, permit_id: UUID, type_name: str) -> list[dat
         raise AgencyUnavailableError(error) from error
 
 
-def find_available_dates(user: User, permit: Permit, type_name: str) -> list[date] | None:
+def fetch_dates_with_timeout(user: User, permit: Permit, type_name: str) -> list[date] | None:
     """Like fetch_available_dates, but None if the agency is slow or unreachable."""
 
     def fetch_dates(user_id: UUID, permit_id: UUID) -> list[date] | None:

@@ -27,7 +27,9 @@ from app.polling.schedule import request_poll
 def find_item(
     inspection: Inspection, listing: Listing[AgencyInspection]
 ) -> AgencyInspection | None:
-    return next((i for i in listing.items if i.external_id == inspection.external_id), None)
+    return next(
+        (item for item in listing.items if item.external_id == inspection.external_id), None
+    )
 
 
 class ChangeHandler(InspectionWriteHandler[Result], Generic[Result]):

@@ -8,7 +8,7 @@ from app.agency_writes.service import create_write, deliver_and_wait
 from app.clock import get_now
 from app.errors import ApiError, ValidationFailedError
 from app.extensions import db
-from app.inspections.available_dates import find_available_dates
+from app.inspections.available_dates import fetch_dates_with_timeout
 from app.inspections.base_handler import build_date_payload
 from app.inspections.change_rules import get_change_error_code
 from app.inspections.date_rules import get_date_error_code
@@ -28,7 +28,7 @@ def reschedule_inspection(
     inspection = get_visible_inspection(user, inspection_id)
     write = find_replayed_write(user, idempotency_key, "reschedule", inspection_id)
     if write is None:
-        available_dates = find_available_dates(user, inspection.permit, inspection.type)
+        available_dates = fetch_dates_with_timeout(user, inspection.permit, inspection.type)
         payload = build_date_payload(day, window, available_dates is not None)
         date_error_code = get_date_error_code(
             day, inspection.permit.agency, get_now(), available_dates

@@ -33,7 +33,9 @@ def list_untracked_items(
 def match_inspections(inspections: list[Inspection], listing: Listing[AgencyInspection]) -> Matches:
     items_by_id = {item.external_id: item for item in listing.items}
     untracked_items = list_untracked_items(listing.items, inspections)
-    new_items = [i for i in untracked_items if i.status not in ("placeholder", "superseded")]
+    new_items = [
+        item for item in untracked_items if item.status not in ("placeholder", "superseded")
+    ]
     matches = Matches([], new_items, [])
 
     for inspection in inspections:
@@ -52,7 +54,9 @@ def match_inspections(inspections: list[Inspection], listing: Listing[AgencyInsp
 
 def match_successor(inspection: Inspection, matches: Matches, is_listing_complete: bool) -> None:
     """Staff reschedule by replacing an inspection with a new one of the same type."""
-    successor = next((i for i in matches.new_items if i.type_name == inspection.type), None)
+    successor = next(
+        (item for item in matches.new_items if item.type_name == inspection.type), None
+    )
     if successor:
         matches.new_items.remove(successor)
         matches.pairs.append((inspection, successor))

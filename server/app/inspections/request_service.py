@@ -8,7 +8,7 @@ from app.agency_writes.service import create_write, deliver_and_wait
 from app.clock import get_now
 from app.errors import ApiError, NotFoundError, ValidationFailedError
 from app.extensions import db
-from app.inspections.available_dates import find_available_dates
+from app.inspections.available_dates import fetch_dates_with_timeout
 from app.inspections.base_handler import build_date_payload
 from app.inspections.intake import find_replayed_write, hold_intake_lock
 from app.inspections.queries import get_visible_inspection, list_permit_inspections
@@ -22,14 +22,14 @@ from app.transactions import commit
 
 def submit_request(user: User, request: InspectionRequest, idempotency_key: str) -> None:
     """Accept request and try to deliver it. A repeat of an accepted request changes nothing."""
-    if is_repeat(user, request, idempotency_key):
+    if is_already_accepted(user, request, idempotency_key):
         return
     permit = get_accessible_permit(user, request.permit_id)
     get_active_link(user, permit)
-    available_dates = find_available_dates(user, permit, request.type)
+    available_dates = fetch_dates_with_timeout(user, permit, request.type)
 
     with hold_intake_lock(permit.id):
-        if is_repeat(user, request, idempotency_key):
+        if is_already_accepted(user, request, idempotency_key):
             return
         validate_request(request, permit, available_dates)
         save_pending_request(user, request)
@@ -47,7 +47,7 @@ def submit_request(user: User, request: InspectionRequest, idempotency_key: str)
     deliver_and_wait(write)
 
 
-def is_repeat(user: User, request: InspectionRequest, idempotency_key: str) -> bool:
+def is_already_accepted(user: User, request: InspectionRequest, idempotency_key: str) -> bool:
     """True for a known key, and for a new key on a request that has not been refused."""
     if find_replayed_write(user, idempotency_key, "request", request.id):
         return True

@@ -1,4 +1,4 @@
-"""Pure rules for status moves: what a change by the agency is called, and who hears of it."""
+"""Pure rules for status transitions: the timeline event and notification of an agency's change."""
 
 from datetime import date, datetime
 from typing import NamedTuple
@@ -23,14 +23,16 @@ NOTIFICATION_KINDS: dict[TimelineEventName, NotificationKind] = {
 }
 
 
-class Progress(NamedTuple):
+class InspectionProgress(NamedTuple):
     status: InspectionStatus
     result: InspectionResult = "none"
     scheduled_at: datetime | None = None
     preferred_date: date | None = None
 
 
-def get_change_event(previous: Progress, current: Progress) -> TimelineEventName | None:
+def get_change_event(
+    previous: InspectionProgress, current: InspectionProgress
+) -> TimelineEventName | None:
     """Return the event for the agency's change from previous to current, if it is one."""
     has_status_changed = previous.status != current.status
     match current.status:

@@ -77,7 +77,7 @@ class MessagePartHandler(WriteHandler[Item, str]):
 class PhotoHandler(MessagePartHandler[RecordDocument]):
     def validate(self, write: AgencyWrite) -> None:
         super().validate(write)
-        # Otherwise a lost file would block the thread's queue for good.
+        # Otherwise a lost file would block the thread's queue permanently.
         if not get_file_path(get_attachment_id(write), "photo").exists():
             raise WriteRefusedError("photo_missing")
 

@@ -51,7 +51,7 @@ def send_message(
     else:
         message.state = "sending"
         message.failure_reason = None
-        # The agency receives a retry after the messages that have overtaken it.
+        # The agency receives a retry after the messages that were sent in the meantime.
         message.sent_at = advance_last_message_time(thread, get_now())
     if thread.permit is not None:
         queue_agency_writes(user, thread.permit, message)

@@ -36,7 +36,7 @@ CATEGORIES_BY_KIND: dict[NotificationKind, NotificationCategory] = {
 def notify_inspection_event(inspection: Inspection, kind: NotificationKind) -> None:
     """Notify the users who see inspection. Call it after updating its fields and timeline."""
     db.session.flush()
-    notify_about_job(
+    add_project_notifications(
         list_active_viewer_ids(INSPECTIONS, inspection.id),
         wording.describe_inspection_event(inspection, kind),
         inspection.permit.project,
@@ -51,7 +51,7 @@ def notify_booking_changed(
 ) -> None:
     """Tell the permit's other users of a reschedule or cancellation that the agency accepted."""
     author = db.session.get(User, author_id) if author_id else None
-    notify_about_job(
+    add_project_notifications(
         list_active_viewer_ids(INSPECTIONS, inspection.id) - {author_id},
         wording.describe_booking_change(inspection, action, author),
         inspection.permit.project,
@@ -65,7 +65,7 @@ def notify_change_refused(
     inspection: Inspection, user_id: UUID, action: PendingAction, reason: str | None
 ) -> None:
     """Tell the user that the agency refused their reschedule or cancellation."""
-    notify_about_job(
+    add_project_notifications(
         list_active_viewer_ids(INSPECTIONS, inspection.id) & {user_id},
         wording.describe_change_refusal(inspection, action, reason),
         inspection.permit.project,
@@ -77,7 +77,7 @@ def notify_change_refused(
 
 def notify_message(message: Message) -> None:
     thread = message.thread
-    notify_about_job(
+    add_project_notifications(
         list_active_viewer_ids(THREADS, thread.id) - {message.sender.user_id},
         wording.describe_message(message),
         thread.project,
@@ -90,7 +90,7 @@ def notify_message(message: Message) -> None:
 
 def notify_message_failed(message: Message) -> None:
     thread = message.thread
-    notify_about_job(
+    add_project_notifications(
         list_active_viewer_ids(THREADS, thread.id) & {message.sender.user_id},
         wording.describe_message_failure(message),
         thread.project,
@@ -114,7 +114,7 @@ def notify_link_expired(link: AgencyLink) -> None:
     )
 
 
-def notify_about_job(
+def add_project_notifications(
     user_ids: set[UUID],
     event_wording: wording.Wording,
     project: Project,

@@ -18,25 +18,27 @@ from app.sql import match_any
 
 
 @dataclass(frozen=True)
-class Activity:
+class PermitActivity:
     has_inspection_today: bool | None = False
     has_open_inspection: bool = False
     last_passed_date: date | None = None
     last_result_change_at: datetime | None = None
 
 
-def load_activities(permit_ids: Iterable[UUID]) -> defaultdict[UUID, Activity]:
+def load_activities(permit_ids: Iterable[UUID]) -> defaultdict[UUID, PermitActivity]:
     scheduled_date = func.coalesce(
-        get_local_date(Inspection.scheduled_at), Inspection.preferred_date
+        cast_to_local_date(Inspection.scheduled_at), Inspection.preferred_date
     )
-    is_today = scheduled_date == get_local_date(literal(get_now()))
+    is_today = scheduled_date == cast_to_local_date(literal(get_now()))
     is_completed = Inspection.status == "completed"
     rows = db.session.execute(
         select(
             Inspection.permit_id,
             func.bool_or(is_today),
             func.bool_or(~is_completed),
-            func.max(get_local_date(Inspection.completed_at)).filter(Inspection.result == "pass"),
+            func.max(cast_to_local_date(Inspection.completed_at)).filter(
+                Inspection.result == "pass"
+            ),
             func.max(Inspection.updated_at).filter(is_completed),
         )
         .join(Inspection.permit)
@@ -47,14 +49,16 @@ def load_activities(permit_ids: Iterable[UUID]) -> defaultdict[UUID, Activity]:
         )
         .group_by(Inspection.permit_id)
     )
-    return defaultdict(Activity, {row[0]: Activity(*row[1:]) for row in rows})
+    return defaultdict(PermitActivity, {row[0]: PermitActivity(*row[1:]) for row in rows})
 
 
-def get_local_date(instant: SQLColumnExpression[datetime | None]) -> SQLColumnExpression[date]:
+def cast_to_local_date(instant: SQLColumnExpression[datetime | None]) -> SQLColumnExpression[date]:
     return cast(func.timezone(Agency.timezone, instant), Date)
 
 
-def get_poll_interval_seconds(permit: Permit, activity: Activity, is_awaiting_reply: bool) -> float:
+def get_poll_interval_seconds(
+    permit: Permit, activity: PermitActivity, is_awaiting_reply: bool
+) -> float:
     settings = get_settings()
     if activity.has_inspection_today:
         return settings.poll_inspection_day_seconds

@@ -52,17 +52,17 @@ def refresh_link_records(link_id: UUID, *, is_user_request: bool) -> None:
     """Import link_id's records and poll the new and changed ones, or all if is_user_request."""
     try:
         with hold_lock(f"link-refresh:{link_id}", timeout_seconds=0):
-            link = get_active_link_row(link_id)
+            link = find_active_link(link_id)
             if link and not is_agency_paused(link.agency_id):
-                read_link(link, is_user_request)
+                import_and_poll_records(link, is_user_request)
                 return
     except LockTimeoutError:
         pass
     if is_user_request:
-        defer_user_request(link_id)
+        defer_user_refresh(link_id)
 
 
-def get_active_link_row(link_id: UUID) -> AgencyLink | None:
+def find_active_link(link_id: UUID) -> AgencyLink | None:
     return db.session.scalar(
         select(AgencyLink)
         .filter_by(id=link_id, status="active")
@@ -70,9 +70,9 @@ def get_active_link_row(link_id: UUID) -> AgencyLink | None:
     )
 
 
-def defer_user_request(link_id: UUID) -> None:
+def defer_user_refresh(link_id: UUID) -> None:
     """Leave the request to the scheduler. A first import reads everything as it is."""
-    link = get_active_link_row(link_id)
+    link = find_active_link(link_id)
     if link and link.last_sync_at:
         link.next_refresh_at = get_now()
         db.session.flush()
@@ -80,7 +80,7 @@ def defer_user_request(link_id: UUID) -> None:
         commit()
 
 
-def read_link(link: AgencyLink, is_user_request: bool) -> None:
+def import_and_poll_records(link: AgencyLink, is_user_request: bool) -> None:
     link_id, agency_id, is_first_import = link.id, link.agency_id, link.last_sync_at is None
     link.next_refresh_at = claimed_until = get_retry_time()
     commit()
@@ -122,13 +122,13 @@ def record_import_failure(link_id: UUID, agency_id: str, error: AccelaError) -> 
 
 
 def mark_link_failed(link_id: UUID, error_code: str) -> None:
-    if link := get_active_link_row(link_id):
+    if link := find_active_link(link_id):
         link.sync_error_code = error_code
         commit()
 
 
 def mark_link_synced(link_id: UUID, claimed_until: datetime) -> None:
-    if link := get_active_link_row(link_id):
+    if link := find_active_link(link_id):
         link.last_sync_at = get_now()
         link.sync_error_code = None
         # Another value means that a refresh was requested during this one.

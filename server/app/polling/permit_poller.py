@@ -34,7 +34,7 @@ from app.transactions import commit
 BUSY_RECORD_DELAY_SECONDS = 1
 
 # By permit id: the active links that have not been tried yet.
-Readers = dict[UUID, list[UUID]]
+LinkIdsByPermit = dict[UUID, list[UUID]]
 
 
 def poll_agency_permits(agency_id: str, permit_ids: Sequence[UUID]) -> bool:
@@ -66,45 +66,55 @@ def exclude_polled_permits(permit_ids: Sequence[UUID], since: datetime) -> Seque
 
 def poll_batch(agency_id: str, permit_ids: Sequence[UUID]) -> None:
     """Raise AccelaError if the agency is down or rate limiting."""
-    readers = load_readers(permit_ids)
-    if unreadable_ids := set(permit_ids) - readers.keys():
+    untried_link_ids = load_active_link_ids(permit_ids)
+    if unreadable_ids := set(permit_ids) - untried_link_ids.keys():
         update_permits(unreadable_ids, next_poll_at=None)
         commit()
 
-    while readers:
-        link_counts = Counter(link_id for link_ids in readers.values() for link_id in link_ids)
+    while untried_link_ids:
+        link_counts = Counter(
+            link_id for link_ids in untried_link_ids.values() for link_id in link_ids
+        )
         [(link_id, _)] = link_counts.most_common(1)
-        group = {
-            permit_id: [other_id for other_id in readers.pop(permit_id) if other_id != link_id]
-            for permit_id in list(readers)
-            if link_id in readers[permit_id]
+        fallback_link_ids = {
+            permit_id: [
+                other_id for other_id in untried_link_ids.pop(permit_id) if other_id != link_id
+            ]
+            for permit_id in list(untried_link_ids)
+            if link_id in untried_link_ids[permit_id]
         }
-        readers |= poll_with_link(agency_id, link_id, group)
+        untried_link_ids |= poll_with_link(agency_id, link_id, fallback_link_ids)
 
 
-def load_readers(permit_ids: Sequence[UUID]) -> Readers:
-    readers: Readers = {}
+def load_active_link_ids(permit_ids: Sequence[UUID]) -> LinkIdsByPermit:
+    untried_link_ids: LinkIdsByPermit = {}
     for permit_id, link_id in db.session.execute(
         select(PermitAccess.permit_id, AgencyLink.id)
         .join(PermitAccess.link)
         .where(match_any(PermitAccess.permit_id, permit_ids), AgencyLink.status == "active")
         .order_by(AgencyLink.id)
     ):
-        readers.setdefault(permit_id, []).append(link_id)
-    return readers
+        untried_link_ids.setdefault(permit_id, []).append(link_id)
+    return untried_link_ids
 
 
-def poll_with_link(agency_id: str, link_id: UUID, other_readers: Readers) -> Readers:
-    """Poll the permits of other_readers, and return those to try again with another link.
+def poll_with_link(
+    agency_id: str, link_id: UUID, fallback_link_ids: LinkIdsByPermit
+) -> LinkIdsByPermit:
+    """Poll the permits in fallback_link_ids, and return those to try again with another link.
 
     The record locks are held from before the fetch until after the commit. A sender holds the
     same lock, so a list that predates a write is never applied after it.
     """
-    with hold_available_record_locks(other_readers) as permit_ids:
-        if busy_ids := other_readers.keys() - set(permit_ids):
+    with hold_available_record_locks(fallback_link_ids) as permit_ids:
+        if busy_ids := fallback_link_ids.keys() - set(permit_ids):
             request_polls(busy_ids, BUSY_RECORD_DELAY_SECONDS)
             commit()
-        retries = {key: other_readers[key] for key in permit_ids if other_readers[key]}
+        retries = {
+            permit_id: fallback_link_ids[permit_id]
+            for permit_id in permit_ids
+            if fallback_link_ids[permit_id]
+        }
         link = db.session.get(AgencyLink, link_id)
         if link is None or not permit_ids:
             return retries
@@ -124,7 +134,7 @@ def poll_with_link(agency_id: str, link_id: UUID, other_readers: Readers) -> Rea
         }
         save_snapshots([item for item in snapshots if item.target.permit_id not in denied_ids])
     update_agency_health(agency_id, snapshots)
-    return {key: retries[key] for key in denied_ids}
+    return {permit_id: retries[permit_id] for permit_id in denied_ids}
 
 
 def update_agency_health(agency_id: str, snapshots: Sequence[Snapshot]) -> None:

@@ -17,8 +17,8 @@ from app.polling.permit_poller import poll_agency_permits
 from app.polling.schedule import claim_due_permits
 from app.transactions import commit
 
-# A task then ends, so that other agencies get a turn. The next tick resumes the work.
-MAX_ROUNDS_PER_TASK = 20
+# A task then ends, which frees its worker for other agencies. The next beat run resumes the work.
+MAX_ITERATIONS_PER_TASK = 20
 
 
 def list_due_agency_ids() -> Sequence[str]:
@@ -37,7 +37,7 @@ def list_due_agency_ids() -> Sequence[str]:
 
 def process_due_reads(agency_id: str) -> None:
     with hold_polling_slot(agency_id) as has_slot:
-        for _ in range(MAX_ROUNDS_PER_TASK if has_slot else 0):
+        for _ in range(MAX_ITERATIONS_PER_TASK if has_slot else 0):
             has_polled = poll_due_permits(agency_id)
             has_refreshed = refresh_due_link(agency_id)
             if not has_polled and not has_refreshed:

@@ -10,7 +10,7 @@ from app.inspections.agency_updates import apply_agency_listings
 from app.messages.agency_replies import import_agency_comments, list_permit_ids_awaiting_replies
 from app.messages.threads import ensure_threads
 from app.models.project import Permit
-from app.polling.activity import Activity, get_poll_interval_seconds, load_activities
+from app.polling.activity import PermitActivity, get_poll_interval_seconds, load_activities
 from app.polling.backoff import is_transient_failure
 from app.polling.retries import get_poll_delay, postpone_failed_polls
 from app.polling.schedule import select_locked_permits
@@ -72,7 +72,7 @@ def apply_snapshot(permit: Permit, snapshot: Snapshot) -> None:
         import_agency_comments(permit, snapshot.comments.items)
 
 
-def update_read_times(permit: Permit, snapshot: Snapshot, activity: Activity) -> None:
+def update_read_times(permit: Permit, snapshot: Snapshot, activity: PermitActivity) -> None:
     now = get_now()
     if isinstance(snapshot.inspections, Listing):
         permit.last_polled_at = now

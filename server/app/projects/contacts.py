@@ -68,7 +68,7 @@ def ensure_inspector_contacts(inspectors: Collection[Inspector]) -> dict[Inspect
 
 
 def move_inspector_contacts(project_ids: Collection[UUID]) -> None:
-    """Take along the inspectors of each permit that has moved into one of project_ids."""
+    """Reassign the inspector contacts of each permit that has moved into one of project_ids."""
     for row in db.session.scalars(
         select(PermitContact)
         .join(Permit)

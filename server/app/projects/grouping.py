@@ -38,8 +38,8 @@ def get_grouping_key(permit: Permit, address: Address) -> str:
     return f"address:{address.key}"
 
 
-def list_family_ids(permit: Permit) -> list[str]:
-    """Return the ids of the parent records whose family permit is in, as child or as parent."""
+def list_parent_record_ids(permit: Permit) -> list[str]:
+    """Return the record id of permit's parent, and its own if it has child records."""
     own_id = permit.external_id if permit.has_child_records else None
     return list(filter(None, (permit.parent_external_id, own_id)))
 
@@ -57,13 +57,13 @@ class ProjectIndex:
         self._projects_by_key = {item.external_id: item for item in db.session.scalars(projects)}
 
         self._projects_by_record_id: dict[str, Project] = {}
-        family_ids = [item for permit, _ in entries for item in list_family_ids(permit)]
+        parent_ids = [item for permit, _ in entries for item in list_parent_record_ids(permit)]
         # A record's own project overwrites that of its children.
         for column in (Permit.parent_external_id, Permit.external_id):
             rows = db.session.execute(
                 select(column, Project)
                 .join(Permit.project)
-                .where(Permit.agency_id == agency_id, match_any(column, family_ids))
+                .where(Permit.agency_id == agency_id, match_any(column, parent_ids))
             )
             self._projects_by_record_id.update((str(row_id), project) for row_id, project in rows)
 
@@ -74,12 +74,16 @@ class ProjectIndex:
 
     def select_project(self, permit: Permit, key: str) -> Project:
         """Return the project of a permit that is new, or whose address or parent has changed."""
-        family_projects = map(self._projects_by_record_id.get, list_family_ids(permit))
-        target = next(filter(None, family_projects), self._projects_by_key.get(key))
+        parent_projects = map(self._projects_by_record_id.get, list_parent_record_ids(permit))
+        target = next(filter(None, parent_projects), self._projects_by_key.get(key))
         current: Project | None = permit.project
         if current is None:
             return target or self._create_project(permit.agency_id, key)
-        if target in (None, current) and key not in self._projects_by_key and is_alone(permit):
+        if (
+            target in (None, current)
+            and key not in self._projects_by_key
+            and is_only_permit_in_project(permit)
+        ):
             return self._change_key(current, key)
         if target is current or has_messages(current):
             return current
@@ -101,7 +105,7 @@ class ProjectIndex:
         return project
 
 
-def is_alone(permit: Permit) -> bool:
+def is_only_permit_in_project(permit: Permit) -> bool:
     is_other_permit = (Permit.project_id == permit.project_id) & (Permit.id != permit.id)
     return not db.session.scalar(select(exists().where(is_other_permit)))
 

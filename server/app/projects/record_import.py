@@ -163,12 +163,12 @@ def grant_access(link: AgencyLink, permits: Sequence[Permit]) -> set[UUID]:
             match_any(PermitAccess.permit_id, [permit.id for permit in permits])
         )
     ).all()
-    followed_ids = {permit_id for permit_id, _ in rows}
+    tracked_ids = {permit_id for permit_id, _ in rows}
     accessible_ids = {permit_id for permit_id, link_id in rows if link_id == link.id}
     new_permits = [permit for permit in permits if permit.id not in accessible_ids]
     for permit in new_permits:
         db.session.add(PermitAccess(user_id=link.user_id, permit_id=permit.id, link_id=link.id))
-        if permit.id not in followed_ids:
+        if permit.id not in tracked_ids:
             # What changed while nobody had the permit is history, and must notify nobody.
             permit.last_polled_at = None
             permit.inaccessible_since = None

@@ -2,15 +2,15 @@ from datetime import date, timedelta
 
 import pytest
 
-from app.inspections.status_rules import Progress, get_change_event
+from app.inspections.status_rules import InspectionProgress, get_change_event
 from tests.settings import NOW
 
-REQUESTED = Progress("requested", preferred_date=date(2027, 1, 14))
-SCHEDULED = Progress("scheduled", scheduled_at=NOW)
-IN_PROGRESS = Progress("in_progress")
-FAILED = Progress("completed", "fail")
-PASSED = Progress("completed", "pass")
-CANCELLED = Progress("cancelled")
+REQUESTED = InspectionProgress("requested", preferred_date=date(2027, 1, 14))
+SCHEDULED = InspectionProgress("scheduled", scheduled_at=NOW)
+IN_PROGRESS = InspectionProgress("in_progress")
+FAILED = InspectionProgress("completed", "fail")
+PASSED = InspectionProgress("completed", "pass")
+CANCELLED = InspectionProgress("cancelled")
 
 
 @pytest.mark.parametrize(
@@ -29,7 +29,7 @@ CANCELLED = Progress("cancelled")
         (IN_PROGRESS, SCHEDULED, "scheduled"),
         (IN_PROGRESS, PASSED, "completed"),
         (IN_PROGRESS, CANCELLED, "cancelled"),
-        (Progress("completed"), PASSED, "completed"),
+        (InspectionProgress("completed"), PASSED, "completed"),
         (FAILED, PASSED, "corrected"),
         (PASSED, FAILED, "corrected"),
         (PASSED, SCHEDULED, "scheduled"),

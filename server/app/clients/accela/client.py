@@ -64,26 +64,30 @@ class AccelaClient:
 
     def list_my_records(self) -> Listing[Record]:
         path = build_path("records", "mine", expand="addresses,contacts,professionals")
-        return self._list(path, partial(record_mapping.map_record, tenant=self._tenant))
+        return self._fetch_listing(path, partial(record_mapping.map_record, tenant=self._tenant))
 
     def list_inspections(self, record_id: str) -> Listing[AgencyInspection]:
-        return self._list(build_path("records", record_id, "inspections"), self._map_inspection)
+        return self._fetch_listing(
+            build_path("records", record_id, "inspections"), self._map_inspection
+        )
 
     def list_inspections_by_record(
         self, record_ids: Iterable[str]
     ) -> BatchResult[AgencyInspection]:
-        return self._list_by_record(record_ids, "inspections", self._map_inspection)
+        return self._fetch_listings_by_record(record_ids, "inspections", self._map_inspection)
 
     def list_relations_by_record(self, record_ids: Iterable[str]) -> BatchResult[RelatedRecord]:
-        return self._list_by_record(record_ids, "related", record_mapping.map_related_record)
+        return self._fetch_listings_by_record(
+            record_ids, "related", record_mapping.map_related_record
+        )
 
     def list_holds_by_record(self, record_ids: Iterable[str]) -> BatchResult[Hold]:
-        return self._list_by_record(record_ids, "conditions", record_mapping.map_hold)
+        return self._fetch_listings_by_record(record_ids, "conditions", record_mapping.map_hold)
 
     def list_inspection_types_by_record(
         self, record_ids: Iterable[str]
     ) -> BatchResult[InspectionType]:
-        groups_by_record = self._list_by_record(record_ids, "inspectionTypes", get_object)
+        groups_by_record = self._fetch_listings_by_record(record_ids, "inspectionTypes", get_object)
         return {
             record_id: groups if isinstance(groups, AccelaError) else _map_type_groups(groups)
             for record_id, groups in groups_by_record.items()
@@ -109,10 +113,10 @@ class AccelaClient:
 
     def list_failed_items(self, inspection_id: str) -> Listing[str]:
         checklists_path = build_path("inspections", inspection_id, "checklists")
-        checklist_ids = self._list(checklists_path, partial(require_text, key="id"))
+        checklist_ids = self._fetch_listing(checklists_path, partial(require_text, key="id"))
         map_item = partial(inspection_mapping.map_failed_item, tenant=self._tenant)
         listings: list[Listing[str]] = [
-            self._list(f"{checklists_path}/{checklist_id}/checklistItems", map_item)
+            self._fetch_listing(f"{checklists_path}/{checklist_id}/checklistItems", map_item)
             for checklist_id in checklist_ids.items
         ]
         return Listing(
@@ -125,22 +129,26 @@ class AccelaClient:
     ) -> AgencyInspection:
         """Create an inspection, or book the placeholder with placeholder_id. Not idempotent."""
         if placeholder_id:
-            return self._book("PUT", build_path("inspections", placeholder_id, "schedule"), booking)
-        return self._book("POST", build_path("inspections", "schedule"), booking)
+            return self._send_booking(
+                "PUT", build_path("inspections", placeholder_id, "schedule"), booking
+            )
+        return self._send_booking("POST", build_path("inspections", "schedule"), booking)
 
     def reschedule_inspection(self, inspection_id: str, booking: Booking) -> AgencyInspection:
         """The returned inspection may have a new external_id."""
-        return self._book("PUT", build_path("inspections", inspection_id, "reschedule"), booking)
+        return self._send_booking(
+            "PUT", build_path("inspections", inspection_id, "reschedule"), booking
+        )
 
     def cancel_inspection(self, inspection_id: str) -> None:
         path = build_path("inspections", inspection_id, "cancel")
         get_written_item_id(self._transport.send_request("DELETE", path))
 
     def list_comments(self, record_id: str) -> Listing[RecordComment]:
-        return self._list(build_path("records", record_id, "comments"), self._map_comment)
+        return self._fetch_listing(build_path("records", record_id, "comments"), self._map_comment)
 
     def list_comments_by_record(self, record_ids: Iterable[str]) -> BatchResult[RecordComment]:
-        return self._list_by_record(record_ids, "comments", self._map_comment)
+        return self._fetch_listings_by_record(record_ids, "comments", self._map_comment)
 
     def create_comment(self, record_id: str, text: str) -> str:
         """Return the new comment's id."""
@@ -150,7 +158,7 @@ class AccelaClient:
 
     def list_documents(self, record_id: str) -> Listing[RecordDocument]:
         path = build_path("records", record_id, "documents")
-        return self._list(path, record_mapping.map_document)
+        return self._fetch_listing(path, record_mapping.map_document)
 
     def upload_document(
         self, record_id: str, file_name: str, content: bytes, content_type: str, description: str
@@ -170,7 +178,7 @@ class AccelaClient:
         )
         return get_written_item_id(envelope)
 
-    def _book(self, method: str, path: str, booking: Booking) -> AgencyInspection:
+    def _send_booking(self, method: str, path: str, booking: Booking) -> AgencyInspection:
         body = inspection_mapping.build_booking_body(booking)
         envelope = self._transport.send_request(method, path, json=body)
         try:
@@ -178,10 +186,10 @@ class AccelaClient:
         except ValueError as error:
             raise UnknownOutcomeError(f"Accela returned no usable inspection: {error}") from error
 
-    def _list(self, path: str, map_item: Mapper[Item]) -> Listing[Item]:
+    def _fetch_listing(self, path: str, map_item: Mapper[Item]) -> Listing[Item]:
         return _map_listing(self._reader.fetch_list(path), map_item)
 
-    def _list_by_record(
+    def _fetch_listings_by_record(
         self, record_ids: Iterable[str], resource: str, map_item: Mapper[Item]
     ) -> BatchResult[Item]:
         paths = {record_id: build_path("records", record_id, resource) for record_id in record_ids}

@@ -16,7 +16,7 @@ INSPECTION_OVERRIDE_OUTCOMES: dict[str, Outcome] = {
 }
 PERMIT_STATUSES: dict[str, PermitStatus] = {status: status for status in get_args(PermitStatus)}
 
-# Whole wordings only: "Disapproved" contains "approved", and a false pass sends a crew on.
+# Whole wordings only: "Disapproved" contains "approved", and a false pass lets work continue.
 PASS_WORDINGS = frozenset(
     {
         "accepted",
