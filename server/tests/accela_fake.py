@@ -119,3 +119,9 @@ def accela_fake(accela_fake_server, override_settings):
     fake.context.state, fake.context.traffic = AccelaState(), Traffic()
     fake.context.unavailable_services.clear()
     return fake
+
+
+@pytest.fixture
+def link(accela_fake, user):
+    """The default user's link to Riverton."""
+    return accela_fake.link_user(user)

@@ -37,6 +37,10 @@ def create_access_token(user_id):
     return encode_token("access", TokenClaims(save_row(AuthSession, defaults, {}).id, 1))
 
 
+def create_token_header(user_id):
+    return {"Authorization": f"Bearer {create_access_token(user_id)}"}
+
+
 def create_agency(**values):
     defaults = {
         "id": f"agency-{uuid4().hex[:8]}",

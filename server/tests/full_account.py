@@ -31,7 +31,7 @@ class Account:
     failed_inspection_id: str
     booking_id: str
     refused_request_id: str
-    # With the `fellow` fixture's user, who shares the permit.
+    # With other_user, who shares the permit.
     contractor_thread_id: str
     message_id: str
     attachment_id: str
@@ -50,18 +50,21 @@ def authorize_at_agency(client, login):
 
 
 @pytest.fixture
-def shared_job(accela_fake, user, fellow, client, clock, task_queue, override_settings):
-    """A permit of user and fellow, whose one inspection has failed."""
+def shared_job(accela_fake, user, other_user, client, clock, task_queue, override_settings):
+    """A permit of user and other_user, whose one inspection has failed."""
     fakes_url = client.application.extensions["settings"].accela_api_url
     override_settings(
         agency_write_wait_seconds=TIMEOUT_SECONDS,
         nominatim_url=f"{fakes_url}/nominatim",
         osrm_url=f"{fakes_url}/osrm",
     )
-    links = [accela_fake.link_user(user), accela_fake.link_user(fellow)]
+    links = [accela_fake.link_user(user), accela_fake.link_user(other_user)]
     inspection = {"type": "Footing", "state": "fail", "day_offset": -3}
     record = accela_fake.create_record(
-        user, fellow, address=ADDRESS, inspections=[inspection | {"failed_items": [FAILED_ITEM]}]
+        user,
+        other_user,
+        address=ADDRESS,
+        inspections=[inspection | {"failed_items": [FAILED_ITEM]}],
     )
     run_link_refresh(*links)
     task_queue.run_all()

@@ -7,18 +7,18 @@ from tests.message_factories import create_threads
 
 
 @pytest.fixture
-def fellow(app):
+def other_user(app):
     return create_user(display_name="Ana Ruiz")
 
 
 @pytest.fixture
-def fellow_client(create_client, fellow):
-    return create_client(fellow)
+def other_client(create_client, other_user):
+    return create_client(other_user)
 
 
 @pytest.fixture
-def shared_permit(user, fellow):
-    return create_permit(user, fellow)
+def shared_permit(user, other_user):
+    return create_permit(user, other_user)
 
 
 @pytest.fixture

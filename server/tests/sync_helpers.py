@@ -18,7 +18,9 @@ def run_due_reads():
 
 
 def get_sync_page(client, cursor=None):
-    return client.get("/sync", query_string={"since": cursor}).json
+    response = client.get("/sync", query_string={"since": cursor})
+    assert response.status_code == 200
+    return response.json
 
 
 def list_entities(client, collection):

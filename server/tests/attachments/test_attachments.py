@@ -27,26 +27,26 @@ def backdate_files(directory):
         os.utime(path, (0, 0))
 
 
-def test_recipient_gets_the_photos_in_order(client, fellow_client, contractor_thread):
+def test_recipient_gets_the_photos_in_order(client, other_client, contractor_thread):
     photos = [put_photo(client, contractor_thread).json for _ in range(3)][::-1]
 
     post_message(client, contractor_thread, "", attachmentIds=[photo["id"] for photo in photos])
 
-    assert list_entities(fellow_client, "messages")[0]["attachments"] == photos
+    assert list_entities(other_client, "messages")[0]["attachments"] == photos
     for suffix in ("", "/thumbnail"):
-        response = fellow_client.get(f"/attachments/{photos[0]['id']}{suffix}")
+        response = other_client.get(f"/attachments/{photos[0]['id']}{suffix}")
         assert (response.status_code, response.mimetype) == (200, "image/jpeg")
         assert response.cache_control.private
 
 
-def test_unsent_photo_is_only_the_uploaders(client, fellow_client, contractor_thread):
+def test_unsent_photo_is_only_the_uploaders(client, other_client, contractor_thread):
     photo_id = put_photo(client, contractor_thread).json["id"]
 
     assert client.get(f"/attachments/{photo_id}").status_code == 200
-    assert fellow_client.get(f"/attachments/{photo_id}").status_code == 404
-    assert put_photo(fellow_client, contractor_thread, attachment_id=photo_id).status_code == 404
+    assert other_client.get(f"/attachments/{photo_id}").status_code == 404
+    assert put_photo(other_client, contractor_thread, attachment_id=photo_id).status_code == 404
     assert (
-        post_message(fellow_client, contractor_thread, attachmentIds=[photo_id]).status_code == 422
+        post_message(other_client, contractor_thread, attachmentIds=[photo_id]).status_code == 422
     )
 
 

@@ -28,10 +28,10 @@ def job(create_job):
 
 
 @pytest.fixture
-def fellow_client(job, accela_fake, create_client):
+def other_client(job, accela_fake, create_client):
     """The client of a second contractor on job's permit."""
-    fellow = create_user(display_name="Dana Cruz")
-    link = accela_fake.link_user(fellow)
-    job.record.logins.append(fellow.auth_subject)
+    other_user = create_user(display_name="Dana Cruz")
+    link = accela_fake.link_user(other_user)
+    job.record.logins.append(other_user.auth_subject)
     run_link_refresh(link)
-    return create_client(fellow)
+    return create_client(other_user)

@@ -37,10 +37,10 @@ def test_inspection_on_another_permit_is_not_found(job, neighbor_client, call):
 
 
 @pytest.mark.parametrize("call", INSPECTION_CALLS, ids=lambda call: call[0] + call[1])
-def test_refused_request_of_a_fellow_contractor_is_not_found(job, fellow_client, accela_fake, call):
+def test_refused_request_of_a_fellow_contractor_is_not_found(job, other_client, accela_fake, call):
     accela_fake.add_fault("refusal", operation="schedule")
 
-    response = call_route(fellow_client, job.submit_request().json["id"], *call)
+    response = call_route(other_client, job.submit_request().json["id"], *call)
 
     assert get_error(response) == (404, "not_found")
 
@@ -55,22 +55,22 @@ def test_permit_without_access_shows_no_dates(job, neighbor_client):
     assert get_error(response) == (404, "not_found")
 
 
-def test_id_and_key_of_another_user_reveal_nothing(job, fellow_client):
+def test_id_and_key_of_another_user_reveal_nothing(job, other_client):
     inspection_id = job.submit_request("key").json["id"]
 
-    response = job.submit_request("key", fellow_client, id=inspection_id, type="Drywall")
+    response = job.submit_request("key", other_client, id=inspection_id, type="Drywall")
 
     assert response.json == job.submit_request(permitId=str(uuid4())).json
 
 
 def test_fellow_contractor_sees_a_request_only_once_the_agency_has_it(
-    job, fellow_client, accela_fake
+    job, other_client, accela_fake
 ):
     accela_fake.add_fault("rate_limit", operation="schedule")
     job.submit_request()
-    assert job.list_inspections(fellow_client) == []
+    assert job.list_inspections(other_client) == []
 
     job.run_beat_after(seconds=60)
 
-    [inspection] = job.list_inspections(fellow_client)
+    [inspection] = job.list_inspections(other_client)
     assert (inspection["siteContactPhone"], inspection["notes"]) == (None, None)

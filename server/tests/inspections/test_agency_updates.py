@@ -1,30 +1,17 @@
 """Changes that the agency makes, as the poller finds them."""
 
-from contextlib import contextmanager
 from datetime import time
 
 import pytest
-from sqlalchemy import event
 
 from app.clients.accela import AgencyInspection, Listing
 from app.extensions import db
 from app.inspections.agency_updates import apply_agency_listings
 from app.models.project import Permit
 from app.transactions import commit
+from tests.database_helpers import record_statements
 from tests.factories import create_permit
 from tests.inspections.job import FRIDAY, THURSDAY, list_events
-
-
-@contextmanager
-def record_statements():
-    statements = []
-
-    def append_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", append_statement)
-    yield statements
-    event.remove(db.engine, "before_cursor_execute", append_statement)
 
 
 def test_assigned_date_and_inspector_are_announced(create_job):

@@ -13,9 +13,9 @@ from app.agency_writes.tasks import prune_closed_writes
 from app.clients.accela import AccelaClient, Listing, UnknownOutcomeError
 from app.extensions import db
 from app.locks import hold_record_lock
-from app.models.agency import AgencyLink
 from app.models.agency_write import AgencyWrite
 from app.transactions import commit
+from tests.database_helpers import get_user_link
 from tests.inspections.job import THURSDAY, get_error
 
 ONE_BOOKING = [("Framing", THURSDAY)]
@@ -38,10 +38,6 @@ def time_out_next_booking(monkeypatch):
 
     monkeypatch.setattr(AccelaClient, "schedule_inspection", time_out_once)
     return late_commits
-
-
-def get_link(job):
-    return db.session.scalars(select(AgencyLink).filter_by(user_id=job.user_id)).one()
 
 
 def get_sync_state(job):
@@ -209,11 +205,11 @@ def test_writes_of_a_permit_keep_their_order(job, accela_fake):
     assert job.list_agency_bookings() == [("Framing", THURSDAY), ("Drywall", THURSDAY)]
 
 
-def test_stalled_write_blocks_no_other_user(job, fellow_client, accela_fake):
+def test_stalled_write_blocks_no_other_user(job, other_client, accela_fake):
     accela_fake.add_fault("connection_failure", operation="schedule")
     job.submit_request(type="Framing")
 
-    assert job.submit_request(type="Drywall", client=fellow_client).json["syncState"] == "synced"
+    assert job.submit_request(type="Drywall", client=other_client).json["syncState"] == "synced"
 
 
 @pytest.mark.parametrize("commit_index", range(4))
@@ -247,7 +243,7 @@ def test_process_killed_just_before_the_call_books_once(job, monkeypatch):
 
 
 def test_expired_link_accepts_no_request(job):
-    get_link(job).status = "expired"
+    get_user_link(job.user_id).status = "expired"
     commit()
 
     assert get_error(job.submit_request()) == (409, "link_expired")
@@ -256,13 +252,13 @@ def test_expired_link_accepts_no_request(job):
 def test_queued_request_waits_for_an_expired_link(job, accela_fake):
     accela_fake.add_fault("rate_limit", operation="schedule")
     job.submit_request()
-    get_link(job).status = "expired"
+    get_user_link(job.user_id).status = "expired"
     commit()
 
     job.run_beat_after(seconds=60)
     assert job.list_agency_bookings() == []
 
-    get_link(job).status = "active"
+    get_user_link(job.user_id).status = "active"
     commit()
     job.run_beat_after(seconds=60)
     assert job.list_agency_bookings() == ONE_BOOKING
@@ -270,17 +266,17 @@ def test_queued_request_waits_for_an_expired_link(job, accela_fake):
 
 @pytest.mark.parametrize("fault_kind", ["rate_limit", "connection_failure"])
 def test_unlinking_sends_nothing_more_and_frees_the_type(
-    job, fellow_client, accela_fake, fault_kind
+    job, other_client, accela_fake, fault_kind
 ):
     accela_fake.add_fault(fault_kind, operation="schedule")
     job.submit_request()
 
-    delete_link(get_link(job))
+    delete_link(get_user_link(job.user_id))
     commit()
     job.run_beat_after(seconds=240)
 
     assert job.list_agency_bookings() == []
-    assert job.submit_request(client=fellow_client).json["syncState"] == "synced"
+    assert job.submit_request(client=other_client).json["syncState"] == "synced"
 
 
 def test_pruning_keeps_open_writes(job, accela_fake):

@@ -113,8 +113,8 @@ def test_field_case_3_failure_keeps_its_items_when_booked_again(job, failed_id):
     assert job.get_inspection(second_id)["status"] == "scheduled"
 
 
-def test_contractors_share_the_ticked_corrections(job, fellow_client, failed_id):
-    put_correction(fellow_client, failed_id, "Fire blocking")
+def test_contractors_share_the_ticked_corrections(job, other_client, failed_id):
+    put_correction(other_client, failed_id, "Fire blocking")
     put_correction(job.client, failed_id, "Joist hangers")
     job.poll_agency()
 

@@ -6,14 +6,14 @@ import pytest
 
 from app.extensions import db
 from app.models.project import Permit
-from tests.factories import create_access_token
+from tests.factories import create_token_header
 from tests.inspections.job import FRIDAY, THURSDAY, build_key_header, get_error, list_events
 
 
 def submit_concurrently(app, submissions):
     """Post each (user id, key, body) from its own thread, and return the responses."""
     calls = [
-        (build_key_header(key) | {"Authorization": f"Bearer {create_access_token(user_id)}"}, body)
+        (build_key_header(key) | create_token_header(user_id), body)
         for user_id, key, body in submissions
     ]
 
@@ -158,8 +158,8 @@ def test_key_of_another_request_is_refused(job):
     assert get_error(job.submit_request("key", type="Drywall")) == (422, "idempotency_key_reused")
 
 
-def test_two_users_cannot_race_past_the_duplicate_rule(app, job, fellow_client):
-    user_ids = [job.user_id, fellow_client.user_id] * 2
+def test_two_users_cannot_race_past_the_duplicate_rule(app, job, other_client):
+    user_ids = [job.user_id, other_client.user_id] * 2
 
     responses = submit_concurrently(app, [(id_, None, job.build_request()) for id_ in user_ids])
 

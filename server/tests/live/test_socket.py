@@ -59,10 +59,10 @@ class SocketClient(socketio.Client):
 
 
 def test_message_reaches_only_the_participants_live(
-    connect_socket, client, fellow, contractor_thread
+    connect_socket, client, other_user, contractor_thread
 ):
     stranger_socket = connect_socket({"token": create_access_token(create_user().id)})
-    fellow_socket = connect_socket({"token": create_access_token(fellow.id)})
+    fellow_socket = connect_socket({"token": create_access_token(other_user.id)})
 
     post_message(client, contractor_thread)
 
@@ -77,11 +77,11 @@ def test_connection_without_a_valid_token_is_refused(connect_socket, auth):
 
 
 def test_revoked_session_is_disconnected_and_the_other_stays(
-    connect_socket, client, fellow, contractor_thread
+    connect_socket, client, other_user, contractor_thread
 ):
-    revoked_token = create_access_token(fellow.id)
+    revoked_token = create_access_token(other_user.id)
     revoked_socket = connect_socket({"token": revoked_token})
-    other_socket = connect_socket({"token": create_access_token(fellow.id)})
+    other_socket = connect_socket({"token": create_access_token(other_user.id)})
 
     session_id = decode_token("access", revoked_token).session_id
     db.session.execute(delete(AuthSession).filter_by(id=session_id))

@@ -7,11 +7,6 @@ from tests.sync_helpers import run_link_refresh
 
 
 @pytest.fixture
-def link(accela_fake, user):
-    return accela_fake.link_user(user)
-
-
-@pytest.fixture
 def record(accela_fake, user):
     """A record whose one inspection has an inspector."""
     inspection = {"type": "Framing", "state": "pass", "day_offset": -3}

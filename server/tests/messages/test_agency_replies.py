@@ -62,14 +62,14 @@ def test_reply_is_imported_once(client, add_staff_comment):
     assert list_synced_bodies(client) == [QUESTION, "Around 10."]
 
 
-def test_fellow_on_the_permit_does_not_get_the_reply(fellow, fellow_client, thread):
-    grant_access(fellow, thread.permit)
+def test_fellow_on_the_permit_does_not_get_the_reply(other_user, other_client, thread):
+    grant_access(other_user, thread.permit)
     create_threads(thread.permit)
 
     import_comment(thread, f"[{thread.tag}] Around 10.", author="DORTIZ")
 
-    assert list_entities(fellow_client, "messages") == []
-    assert list_entities(fellow_client, "notifications") == []
+    assert list_entities(other_client, "messages") == []
+    assert list_entities(other_client, "notifications") == []
 
 
 @pytest.mark.parametrize(

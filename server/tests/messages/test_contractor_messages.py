@@ -5,11 +5,16 @@ import pytest
 from sqlalchemy import select
 
 from app.extensions import db
-from app.models.agency import AgencyLink
 from app.models.message import Thread
 from app.projects.access import revoke_link_access
 from app.transactions import commit, get_user_room
-from tests.factories import create_access_token, create_permit, create_user, grant_access
+from tests.database_helpers import get_user_link
+from tests.factories import (
+    create_permit,
+    create_token_header,
+    create_user,
+    grant_access,
+)
 from tests.message_factories import (
     create_threads,
     list_synced_bodies,
@@ -19,47 +24,43 @@ from tests.message_factories import (
 from tests.sync_helpers import list_entities
 
 
-def get_link(user):
-    return db.session.scalars(select(AgencyLink).filter_by(user_id=user.id)).one()
-
-
-def test_two_contractors_exchange_messages_in_order(client, fellow_client, contractor_thread):
+def test_two_contractors_exchange_messages_in_order(client, other_client, contractor_thread):
     first = post_message(client, contractor_thread, "Is the rough-in done?")
-    post_message(fellow_client, contractor_thread, "By noon.")
+    post_message(other_client, contractor_thread, "By noon.")
 
     assert (first.status_code, first.json["state"]) == (201, "sent")
     assert list_synced_bodies(client) == ["Is the rough-in done?", "By noon."]
-    assert list_synced_bodies(fellow_client) == ["Is the rough-in done?", "By noon."]
+    assert list_synced_bodies(other_client) == ["Is the rough-in done?", "By noon."]
 
 
-def test_message_signals_the_recipient(client, fellow, contractor_thread, socket_events):
+def test_message_signals_the_recipient(client, other_user, contractor_thread, socket_events):
     socket_events.clear()
 
     post_message(client, contractor_thread)
 
-    assert any(get_user_room(fellow.id) in rooms for _, rooms in socket_events)
+    assert any(get_user_room(other_user.id) in rooms for _, rooms in socket_events)
 
 
-def test_thread_list_has_the_last_message_time(client, fellow_client, contractor_thread):
+def test_thread_list_has_the_last_message_time(client, other_client, contractor_thread):
     message = post_message(client, contractor_thread).json
 
-    [thread] = fellow_client.get("/threads").json["threads"]
+    [thread] = other_client.get("/threads").json["threads"]
 
     assert thread["lastMessageAt"] == message["sentAt"]
     assert message["senderId"] in thread["participantIds"]
 
 
-def test_repeated_id_returns_the_first_message(client, fellow_client, contractor_thread):
+def test_repeated_id_returns_the_first_message(client, other_client, contractor_thread):
     first = post_message(client, contractor_thread, "Once").json
 
     repeated = post_message(client, contractor_thread, "Twice", id=first["id"])
 
     assert (repeated.status_code, repeated.json) == (201, first)
-    assert len(list_entities(fellow_client, "notifications")) == 1
+    assert len(list_entities(other_client, "notifications")) == 1
 
 
 def test_concurrent_posts_of_one_id_store_one_message(app, client, user, contractor_thread):
-    headers = {"Authorization": f"Bearer {create_access_token(user.id)}"}
+    headers = create_token_header(user.id)
     path, content = f"/threads/{contractor_thread.id}/messages", {"id": str(uuid4()), "body": "Hi"}
 
     def send_request(_):
@@ -71,18 +72,18 @@ def test_concurrent_posts_of_one_id_store_one_message(app, client, user, contrac
     assert list_synced_bodies(client) == ["Hi"]
 
 
-def test_id_of_the_other_participants_message_is_refused(client, fellow_client, contractor_thread):
+def test_id_of_the_other_participants_message_is_refused(client, other_client, contractor_thread):
     message = post_message(client, contractor_thread).json
 
-    assert post_message(fellow_client, contractor_thread, id=message["id"]).status_code == 404
+    assert post_message(other_client, contractor_thread, id=message["id"]).status_code == 404
 
 
-def test_text_is_kept_as_typed(client, fellow_client, contractor_thread):
+def test_text_is_kept_as_typed(client, other_client, contractor_thread):
     body = "Señor Müller 👷🏽‍♀️ said “it’s fine”\n\n<script>alert(1)</script> {{ 7 * 7 }}"
 
     post_message(client, contractor_thread, f"  {body}\n")
 
-    assert list_synced_bodies(fellow_client) == [body]
+    assert list_synced_bodies(other_client) == [body]
 
 
 def test_length_is_counted_in_code_points_after_trimming(client, contractor_thread):
@@ -101,12 +102,12 @@ def test_invalid_body_is_refused(client, contractor_thread, body, expected_code)
     )
 
 
-def test_read_receipt_reaches_the_sender_once(client, fellow_client, contractor_thread):
+def test_read_receipt_reaches_the_sender_once(client, other_client, contractor_thread):
     message = post_message(client, contractor_thread).json
     receipt = {"messageIds": [message["id"], str(uuid4())]}
 
     for _ in range(2):
-        response = fellow_client.post(f"/threads/{contractor_thread.id}/read", json=receipt)
+        response = other_client.post(f"/threads/{contractor_thread.id}/read", json=receipt)
 
     assert response.status_code == 204
     assert sorted(list_entities(client, "messages")[0]["readBy"]) == sorted(
@@ -115,7 +116,7 @@ def test_read_receipt_reaches_the_sender_once(client, fellow_client, contractor_
 
 
 def test_expired_link_cannot_write(client, user, contractor_thread):
-    get_link(user).status = "expired"
+    get_user_link(user.id).status = "expired"
     commit()
 
     responses = [post_message(client, contractor_thread), put_photo(client, contractor_thread)]
@@ -123,14 +124,16 @@ def test_expired_link_cannot_write(client, user, contractor_thread):
     assert [response.json["error"]["code"] for response in responses] == ["link_expired"] * 2
 
 
-def test_lost_access_closes_the_thread_for_both(client, fellow_client, fellow, contractor_thread):
+def test_lost_access_closes_the_thread_for_both(
+    client, other_client, other_user, contractor_thread
+):
     post_message(client, contractor_thread)
-    revoke_link_access(get_link(fellow))
+    revoke_link_access(get_user_link(other_user.id))
     commit()
 
-    assert post_message(fellow_client, contractor_thread).status_code == 404
+    assert post_message(other_client, contractor_thread).status_code == 404
     assert post_message(client, contractor_thread).status_code == 404
-    assert list_entities(fellow_client, "messages") == []
+    assert list_entities(other_client, "messages") == []
 
 
 def test_third_contractor_on_the_permit_cannot_enter_the_thread(

@@ -13,8 +13,8 @@ from tests.message_factories import create_threads
 from tests.sync_helpers import list_entities
 
 
-def test_fellows_on_two_permits_share_one_thread(user, fellow, shared_permit):
-    create_permit(user, fellow, project=shared_permit.project)
+def test_fellows_on_two_permits_share_one_thread(user, other_user, shared_permit):
+    create_permit(user, other_user, project=shared_permit.project)
 
     assert [thread.permit_id for thread in create_threads(shared_permit)] == [None]
 
@@ -43,7 +43,7 @@ def test_repeated_call_changes_nothing(shared_permit, contractor_thread):
     assert create_threads(shared_permit) == [contractor_thread]
 
 
-def test_two_users_who_join_at_once_get_one_thread(app, user, fellow, shared_permit):
+def test_two_users_who_join_at_once_get_one_thread(app, user, other_user, shared_permit):
     permit_id, project_id = shared_permit.id, shared_permit.project_id
     barrier = Barrier(2, timeout=30)
 
@@ -58,6 +58,6 @@ def test_two_users_who_join_at_once_get_one_thread(app, user, fellow, shared_per
             commit()
 
     with ThreadPoolExecutor(2) as executor:
-        list(executor.map(add_contact, [user.id, fellow.id]))
+        list(executor.map(add_contact, [user.id, other_user.id]))
 
     assert db.session.scalar(select(func.count(Thread.id))) == 1

@@ -1,14 +1,12 @@
 from datetime import UTC, date, datetime
 
 import pytest
-from sqlalchemy import select
 
-from app.extensions import db
-from app.models.agency import AgencyLink
 from app.models.project import ProjectNickname
 from app.notifications.service import notify_change_refused, notify_inspection_event
 from app.notifications.tasks import prune_notifications
 from app.transactions import commit
+from tests.database_helpers import get_user_link
 from tests.factories import create_inspection, create_permit, create_project, create_user, save_row
 from tests.sync_helpers import list_entities
 
@@ -82,7 +80,7 @@ def test_withdrawn_date_does_not_read_as_booked(client, shared_permit):
     assert body.startswith("Requested for Fri, Jan 15. The agency hasn’t confirmed a date.")
 
 
-def test_refused_request_notifies_only_its_author(client, fellow_client, user, shared_permit):
+def test_refused_request_notifies_only_its_author(client, other_client, user, shared_permit):
     notify_event(
         shared_permit,
         "refused",
@@ -96,20 +94,20 @@ def test_refused_request_notifies_only_its_author(client, fellow_client, user, s
     [(title, body)] = list_texts(client)
     assert title == "Not booked: Framing on Wed, Jan 13 · 418 Alder St"
     assert body.startswith("The booking cutoff passed")
-    assert list_texts(fellow_client) == []
+    assert list_texts(other_client) == []
 
 
-def test_refused_change_notifies_only_its_author(client, fellow_client, user, shared_permit):
+def test_refused_change_notifies_only_its_author(client, other_client, user, shared_permit):
     notify_change_refused(create_inspection(shared_permit), user.id, "cancel", "Too late.")
     commit()
 
     assert list_texts(client) == [
         ("Not cancelled: Framing · 418 Alder St", f"Your booking stands. Too late.\n{PERMIT_LINE}")
     ]
-    assert list_texts(fellow_client) == []
+    assert list_texts(other_client) == []
 
 
-def test_nickname_appears_only_for_its_owner(client, fellow_client, user, shared_permit):
+def test_nickname_appears_only_for_its_owner(client, other_client, user, shared_permit):
     owner = {"user_id": user.id, "project_id": shared_permit.project_id}
     save_row(ProjectNickname, owner, {"nickname": "Miller kitchen"})
 
@@ -118,7 +116,7 @@ def test_nickname_appears_only_for_its_owner(client, fellow_client, user, shared
     assert list_texts(client) == [
         ("Passed: Framing · Miller kitchen", f"418 Alder St · {PERMIT_LINE}")
     ]
-    assert list_texts(fellow_client) == [("Passed: Framing · 418 Alder St", PERMIT_LINE)]
+    assert list_texts(other_client) == [("Passed: Framing · 418 Alder St", PERMIT_LINE)]
 
 
 def test_job_without_an_address_is_named_by_its_permit(client, user):
@@ -128,15 +126,15 @@ def test_job_without_an_address_is_named_by_its_permit(client, user):
 
 
 def test_expired_link_and_unrelated_permit_get_nothing(
-    create_client, fellow, fellow_client, shared_permit
+    create_client, other_user, other_client, shared_permit
 ):
     neighbor = create_user()
     create_permit(neighbor, project=shared_permit.project)
-    db.session.scalar(select(AgencyLink).filter_by(user_id=fellow.id)).status = "expired"
+    get_user_link(other_user.id).status = "expired"
 
     notify_event(shared_permit, "result", result="fail")
 
-    assert list_texts(fellow_client) == list_texts(create_client(neighbor)) == []
+    assert list_texts(other_client) == list_texts(create_client(neighbor)) == []
 
 
 def test_old_notifications_are_removed_from_phones(client, shared_permit, clock):

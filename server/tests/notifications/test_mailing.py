@@ -125,7 +125,7 @@ def test_expired_link_is_mailed(user, task_queue, sent_mails):
 
 
 def test_unread_messages_share_one_mail_after_five_minutes(
-    client, fellow, contractor_thread, run_beat, sent_mails
+    client, other_user, contractor_thread, run_beat, sent_mails
 ):
     post_message(client, contractor_thread, "First")
     run_beat(minutes=4)
@@ -136,15 +136,15 @@ def test_unread_messages_share_one_mail_after_five_minutes(
     run_beat(minutes=10)
 
     [mail] = sent_mails
-    assert mail.recipients == [fellow.auth_subject]
+    assert mail.recipients == [other_user.auth_subject]
     assert decode_subject(mail) == "2 messages from Sam Lee · 418 Alder St"
     assert "First\n\nSecond" in mail.body
 
 
 def test_read_message_is_not_mailed_and_does_not_hasten_the_next(
-    client, fellow_client, contractor_thread, run_beat, sent_mails
+    client, other_client, contractor_thread, run_beat, sent_mails
 ):
-    mark_read(fellow_client, contractor_thread, post_message(client, contractor_thread).json)
+    mark_read(other_client, contractor_thread, post_message(client, contractor_thread).json)
     run_beat(minutes=4)
     post_message(client, contractor_thread, "Second")
 

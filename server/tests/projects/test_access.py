@@ -5,20 +5,10 @@ from app.errors import NotFoundError
 from app.projects.access import get_accessible_permit, get_active_link, revoke_link_access
 from app.projects.contacts import update_user_contacts
 from app.transactions import commit
-from tests.factories import create_permit, create_user
+from tests.factories import create_permit
 from tests.sync_helpers import get_sync_page, list_entities, list_values, run_link_refresh
 
 PASSED_FOOTING = {"type": "Footing", "state": "pass", "day_offset": -2}
-
-
-@pytest.fixture
-def other_user(app):
-    return create_user(display_name="Pat Kim")
-
-
-@pytest.fixture
-def other_client(create_client, other_user):
-    return create_client(other_user)
 
 
 @pytest.fixture
@@ -44,7 +34,7 @@ def test_gained_access_to_a_known_permit_brings_all_its_children(
     changes = get_sync_page(other_client, cursor)["changes"]
     counts = [len(changes[name]) for name in ("projects", "permits", "inspections", "contacts")]
     assert counts == [1, 1, 1, 3]
-    assert list_contractor_names(other_client) == ["Pat Kim", "Sam Lee"]
+    assert list_contractor_names(other_client) == ["Ana Ruiz", "Sam Lee"]
 
 
 def test_users_at_one_address_with_unrelated_permits_see_nothing_of_each_other(
@@ -73,7 +63,7 @@ def test_users_under_one_parent_record_are_fellows_but_keep_their_own_permits(
     run_link_refresh(*links)
 
     assert list_values(client, "permits", "number") == ["OWN"]
-    assert list_values(client, "contacts", "name") == ["Pat Kim", "Sam Lee"]
+    assert list_values(client, "contacts", "name") == ["Ana Ruiz", "Sam Lee"]
     assert len(list_entities(client, "threads")) == 1
 
 
@@ -88,7 +78,7 @@ def test_permit_that_becomes_a_parent_exposes_no_unrelated_user_at_its_address(
     run_link_refresh(*links)
 
     assert list_contractor_names(client) == ["Sam Lee"]
-    assert list_contractor_names(other_client) == ["Pat Kim"]
+    assert list_contractor_names(other_client) == ["Ana Ruiz"]
 
 
 def test_lost_access_removes_the_permit_with_its_children_for_that_user_only(
@@ -104,7 +94,7 @@ def test_lost_access_removes_the_permit_with_its_children_for_that_user_only(
     removals = get_sync_page(client, cursor)["removals"]
     assert removals.keys() == {"projects", "permits", "inspections", "contacts", "threads"}
     assert len(list_entities(other_client, "inspections")) == 1
-    assert list_contractor_names(other_client) == ["Pat Kim"]
+    assert list_contractor_names(other_client) == ["Ana Ruiz"]
 
 
 def test_changes_made_while_nobody_had_access_notify_nobody(accela_fake, user, client, links):
@@ -124,27 +114,29 @@ def test_record_contact_is_replaced_by_the_app_user_who_links(
     accela_fake, user, other_user, client
 ):
     accela_fake.create_record(user, other_user)
-    accela_fake.context.state.accounts[other_user.auth_subject].company = "Kim Electric"
+    accela_fake.context.state.accounts[other_user.auth_subject].company = "Ruiz Electric"
     run_link_refresh(accela_fake.link_user(user))
 
     def list_fellows():
         contacts = list_entities(client, "contacts")
-        return [(item["userId"], item["company"]) for item in contacts if item["name"] == "Pat Kim"]
+        return [
+            (item["userId"], item["company"]) for item in contacts if item["name"] == "Ana Ruiz"
+        ]
 
-    assert list_fellows() == [(None, "Kim Electric")]
+    assert list_fellows() == [(None, "Ruiz Electric")]
     run_link_refresh(accela_fake.link_user(other_user))
-    assert list_fellows() == [(str(other_user.id), "Kim Electric")]
+    assert list_fellows() == [(str(other_user.id), "Ruiz Electric")]
 
 
 def test_new_display_name_reaches_fellow_contractors(accela_fake, user, other_user, client, links):
     accela_fake.create_record(user, other_user)
     run_link_refresh(*links)
 
-    other_user.display_name = "Patricia Kim"
+    other_user.display_name = "Anabel Ruiz"
     update_user_contacts(other_user)
     commit()
 
-    assert list_contractor_names(client) == ["Patricia Kim", "Sam Lee"]
+    assert list_contractor_names(client) == ["Anabel Ruiz", "Sam Lee"]
 
 
 def test_another_users_permit_is_not_found(user, other_user):

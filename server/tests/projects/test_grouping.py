@@ -3,11 +3,6 @@ import pytest
 from tests.sync_helpers import list_entities, list_values, run_link_refresh
 
 
-@pytest.fixture
-def link(accela_fake, user):
-    return accela_fake.link_user(user)
-
-
 def set_nickname(client, nickname):
     [project] = list_entities(client, "projects")
     client.patch(f"/projects/{project['id']}", json={"nickname": nickname})

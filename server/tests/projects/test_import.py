@@ -1,10 +1,9 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import event
 
-from app.extensions import db
 from app.projects import record_import
+from tests.database_helpers import record_statements
 from tests.factories import create_user
 from tests.settings import NOW
 from tests.sync_helpers import (
@@ -152,14 +151,8 @@ def test_query_count_of_an_import_does_not_grow_with_its_records(accela_fake):
         accela_fake.generate_records(
             user, seed=project_count, project_count=project_count, inspection_count=0
         )
-        statements = []
-
-        def append_statement(statement, **_):
-            statements.append(statement)
-
-        event.listen(db.engine, "before_cursor_execute", append_statement, named=True)
-        record_import.import_link_records(link)
-        event.remove(db.engine, "before_cursor_execute", append_statement)
+        with record_statements() as statements:
+            record_import.import_link_records(link)
         return len(statements)
 
     assert count_queries(12) <= count_queries(2)

@@ -11,11 +11,6 @@ PASSED_FOOTING = {"type": "Footing", "state": "pass", "day_offset": -2}
 
 
 @pytest.fixture
-def link(accela_fake, user):
-    return accela_fake.link_user(user)
-
-
-@pytest.fixture
 def record(accela_fake, user):
     return accela_fake.create_record(user, inspections=[PASSED_FOOTING])
 

@@ -4,10 +4,8 @@ import re
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
 
-from app.extensions import db
-from app.models.agency import AgencyLink
+from tests.database_helpers import get_user_link
 from tests.factories import create_user
 from tests.full_account import ADDRESS, FAILED_ITEM, MESSAGE_BODY, NICKNAME, NOTES
 from tests.security.route_cases import PUBLIC_ROUTES, list_route_cases
@@ -109,16 +107,16 @@ def test_neighbour_with_an_unrelated_permit_reaches_only_the_project(
     assert_denied(account, neighbour_client, private_values, PROJECT_ROUTES)
 
 
-def test_user_who_lost_access_reaches_nothing(account, user, fellow, fellow_client):
+def test_user_who_lost_access_reaches_nothing(account, user, other_user, other_client):
     """Removals name what the user had synced, and only that."""
     job = account.job
-    synced_ids = set(UUID_PATTERN.findall(fellow_client.get("/sync").text))
-    job.record.logins.remove(fellow.auth_subject)
-    run_link_refresh(db.session.scalars(select(AgencyLink).filter_by(user=fellow)).one())
+    synced_ids = set(UUID_PATTERN.findall(other_client.get("/sync").text))
+    job.record.logins.remove(other_user.auth_subject)
+    run_link_refresh(get_user_link(other_user.id))
     job.book_inspection(type="Drywall")
     private_values = list_private_values(account, user)
 
-    changes = str(get_sync_page(fellow_client)["changes"])
+    changes = str(get_sync_page(other_client)["changes"])
 
     assert [value for value in private_values if value in changes] == []
-    assert_denied(account, fellow_client, private_values - synced_ids)
+    assert_denied(account, other_client, private_values - synced_ids)

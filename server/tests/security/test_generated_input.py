@@ -17,7 +17,7 @@ from schemathesis.specs.openapi.checks import (
 from werkzeug.serving import make_server
 
 from app.sync.entities import COLLECTIONS
-from tests.factories import create_access_token
+from tests.factories import create_token_header
 from tests.full_account import TIMEOUT_SECONDS
 from tests.processes import SERVER_DIRECTORY
 from tests.security.route_cases import RouteCase, list_route_cases
@@ -56,7 +56,7 @@ def mix_valid_values(data, generated, valid):
 def test_response_is_no_server_error_and_matches_the_schema(operation, base_url, account, user):
     valid_cases = {case.route: case for case in list_route_cases(account)}
     valid_case = valid_cases.get(operation.label, RouteCase(operation.label))
-    headers = {"Authorization": f"Bearer {create_access_token(user.id)}"}
+    headers = create_token_header(user.id)
 
     @seed(SEED)
     @settings(

@@ -11,7 +11,7 @@ import requests
 from app.api import MAX_BODY_BYTES
 from app.attachments.images import MAX_PHOTO_BYTES
 from app.clock import get_system_time
-from tests.factories import create_access_token, create_user
+from tests.factories import create_token_header, create_user
 from tests.message_factories import encode_image
 from tests.processes import build_environment, run_gunicorn
 
@@ -35,16 +35,12 @@ def send_request(server_url, clock, user):
     clock.now = get_system_time()
 
     def send(method, path, sender=user, **options):
-        headers = options.pop("headers", {}) | build_token_header(sender)
+        headers = options.pop("headers", {}) | create_token_header(sender.id)
         return requests.request(
             method, server_url + path, headers=headers, timeout=TIMEOUT_SECONDS, **options
         )
 
     return send
-
-
-def build_token_header(user):
-    return {"Authorization": f"Bearer {create_access_token(user.id)}"}
 
 
 def build_upload(thread, content):
@@ -83,7 +79,7 @@ def test_slow_uploads_hold_no_database_connection(
     send_request, server_url, user, contractor_thread
 ):
     path, headers, body = build_upload(contractor_thread, encode_image())
-    headers |= build_token_header(user) | {"Content-Length": str(len(body))}
+    headers |= create_token_header(user.id) | {"Content-Length": str(len(body))}
     connections = [
         HTTPConnection(urlsplit(server_url).netloc, timeout=TIMEOUT_SECONDS)
         for _ in range(2 * POOL_SIZE + 1)

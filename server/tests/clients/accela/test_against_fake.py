@@ -15,11 +15,6 @@ THURSDAY = date(2027, 1, 14)
 
 
 @pytest.fixture
-def link(accela_fake, user):
-    return accela_fake.link_user(user)
-
-
-@pytest.fixture
 def accela_client(link):
     return call_with_link(link, lambda client: client)
 
