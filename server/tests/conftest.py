@@ -131,23 +131,23 @@ def sent_mails(app):
 
 @pytest.fixture
 def override_settings(app, monkeypatch):
-    def override(**values):
+    def apply_overrides(**values):
         settings = app.extensions["settings"].model_copy(update=values)
         monkeypatch.setitem(app.extensions, "settings", settings)
 
-    return override
+    return apply_overrides
 
 
 @pytest.fixture
 def create_client(app):
     """Returns a function that creates an HTTP client for a user, or an anonymous one."""
 
-    def create(user=None):
+    def create_user_client(user=None):
         client = app.test_client()
         client.user_id = user and user.id
         return client
 
-    return create
+    return create_user_client
 
 
 @pytest.fixture

@@ -10,7 +10,7 @@ from sqlalchemy import select
 from app.extensions import db
 from app.models.message import Thread
 from fakes.accela.specs import DEFAULT_PASSWORD
-from tests.inspections.job import Job
+from tests.inspections.permit_driver import PermitDriver
 from tests.message_factories import post_message, put_photo
 from tests.sync_helpers import list_entities, run_link_refresh
 
@@ -25,7 +25,7 @@ TIMEOUT_SECONDS = 60
 
 @dataclass
 class Account:
-    job: Job
+    driver: PermitDriver
     link_id: str
     project_id: str
     failed_inspection_id: str
@@ -50,7 +50,7 @@ def authorize_at_agency(client, login):
 
 
 @pytest.fixture
-def shared_job(accela_fake, user, other_user, client, clock, task_queue, override_settings):
+def shared_driver(accela_fake, user, other_user, client, clock, task_queue, override_settings):
     """A permit of user and other_user, whose one inspection has failed."""
     fakes_url = client.application.extensions["settings"].accela_api_url
     override_settings(
@@ -68,19 +68,19 @@ def shared_job(accela_fake, user, other_user, client, clock, task_queue, overrid
     )
     run_link_refresh(*links)
     task_queue.run_all()
-    return Job(accela_fake, record, user, client, clock, task_queue)
+    return PermitDriver(accela_fake, record, user, client, clock, task_queue)
 
 
 @pytest.fixture
-def account(shared_job, accela_fake, client, task_queue):
-    job = shared_job
+def account(shared_driver, accela_fake, client, task_queue):
+    driver = shared_driver
     [project] = list_entities(client, "projects")
-    [failed_inspection] = job.list_inspections()
+    [failed_inspection] = driver.list_inspections()
     client.patch(f"/projects/{project['id']}", json={"nickname": NICKNAME})
 
-    booking_id = job.book_inspection(notes=NOTES)
+    booking_id = driver.book_inspection(notes=NOTES)
     accela_fake.add_fault("refusal", operation="schedule")
-    refused_request = job.submit_request(type="Drywall", notes=NOTES).json
+    refused_request = driver.submit_request(type="Drywall", notes=NOTES).json
 
     threads = db.session.scalars(
         select(Thread)
@@ -95,7 +95,7 @@ def account(shared_job, accela_fake, client, task_queue):
     task_queue.run_all()
 
     return Account(
-        job=job,
+        driver=driver,
         link_id=list_entities(client, "agencyLinks")[0]["id"],
         project_id=project["id"],
         failed_inspection_id=failed_inspection["id"],

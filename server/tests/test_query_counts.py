@@ -14,7 +14,7 @@ def measure_account(app, accela_fake, override_settings, task_queue):
     fakes_url = app.extensions["settings"].accela_api_url
     override_settings(nominatim_url=f"{fakes_url}/nominatim", osrm_url=f"{fakes_url}/osrm")
 
-    def measure(project_count):
+    def measure_query_counts(project_count):
         users = [create_user(), create_user()]
         email = users[0].auth_subject
         accela_fake.generate_records(
@@ -33,7 +33,7 @@ def measure_account(app, accela_fake, override_settings, task_queue):
         run_final_round(client, email)
         return {name: samples[0]["queryCount"] for name, samples in client.samples.items()}
 
-    return measure
+    return measure_query_counts
 
 
 def test_query_counts_do_not_grow_with_the_account(measure_account):

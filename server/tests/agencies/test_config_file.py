@@ -25,12 +25,12 @@ inspection_status_overrides = { "Not Ready" = "fail" }
 
 @pytest.fixture
 def write_file(tmp_path):
-    def write(text, encoding="utf-8"):
+    def write_text(text, encoding="utf-8"):
         path = tmp_path / "agencies.toml"
         path.write_bytes(text.encode(encoding))
         return path
 
-    return write
+    return write_text
 
 
 @pytest.fixture

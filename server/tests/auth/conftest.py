@@ -10,20 +10,20 @@ def anonymous_client(create_client):
 def request_code(anonymous_client, sent_mails):
     """Returns a function that requests a code for an address and returns the mailed code."""
 
-    def request(email="sam@example.com"):
+    def request_and_read_code(email="sam@example.com"):
         assert anonymous_client.post("/auth/code", json={"email": email}).status_code == 204
         return sent_mails[-1].subject[:6]
 
-    return request
+    return request_and_read_code
 
 
 @pytest.fixture
 def post_session(anonymous_client):
-    def post(code, email="sam@example.com", **profile):
+    def post_code(code, email="sam@example.com", **profile):
         body = {"email": email, "code": code, "displayName": "Sam Lee"} | profile
         return anonymous_client.post("/auth/session", json=body)
 
-    return post
+    return post_code
 
 
 @pytest.fixture

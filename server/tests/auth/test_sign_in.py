@@ -71,7 +71,9 @@ def test_code_does_not_work_for_another_address(request_code, post_session):
 
 
 @pytest.mark.parametrize(("guess_count", "expected_status"), [(4, 201), (5, 400)])
-def test_five_wrong_guesses_void_the_code(request_code, post_session, guess_count, expected_status):
+def test_five_wrong_attempts_invalidate_the_code(
+    request_code, post_session, guess_count, expected_status
+):
     code = request_code()
     for _ in range(guess_count):
         post_session(get_wrong_code(code))

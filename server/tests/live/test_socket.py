@@ -36,13 +36,13 @@ def connect_socket(server_url, clock):
     clock.now = get_system_time()
     clients = []
 
-    def connect(auth):
+    def connect_client(auth):
         client = SocketClient()
         clients.append(client)
         client.connect(server_url, auth=auth, transports="websocket", wait_timeout=TIMEOUT_SECONDS)
         return client
 
-    yield connect
+    yield connect_client
     for client in clients:
         client.disconnect()
 
@@ -61,13 +61,13 @@ class SocketClient(socketio.Client):
 def test_message_reaches_only_the_participants_live(
     connect_socket, client, other_user, contractor_thread
 ):
-    stranger_socket = connect_socket({"token": create_access_token(create_user().id)})
-    fellow_socket = connect_socket({"token": create_access_token(other_user.id)})
+    unrelated_socket = connect_socket({"token": create_access_token(create_user().id)})
+    participant_socket = connect_socket({"token": create_access_token(other_user.id)})
 
     post_message(client, contractor_thread)
 
-    assert fellow_socket.receive_event() == ("changed",)
-    assert stranger_socket.events.empty()
+    assert participant_socket.receive_event() == ("changed",)
+    assert unrelated_socket.events.empty()
 
 
 @pytest.mark.parametrize("auth", [None, "token", {"token": 7}, {"token": "invalid"}])

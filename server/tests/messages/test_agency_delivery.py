@@ -14,12 +14,12 @@ REFUSAL_TEXT = "Fees owed: Pay the balance before booking."
 
 @pytest.fixture
 def resume_writes(clock, task_queue):
-    def resume(**elapsed):
+    def advance_and_resume_writes(**elapsed):
         clock.advance(**elapsed)
         resume_stalled_writes()
         task_queue.run_all()
 
-    return resume
+    return advance_and_resume_writes
 
 
 def list_states(client):

@@ -26,12 +26,12 @@ def thread(client, inspector_thread, task_queue):
 
 @pytest.fixture
 def add_staff_comment(accela_fake, record, thread, clock):
-    def add(text, is_reply=False):
+    def add_comment_and_poll(text, is_reply=False):
         accela_fake.add_staff_comment(record, text, is_reply)
         clock.advance(minutes=5)
         run_due_reads()
 
-    return add
+    return add_comment_and_poll
 
 
 def import_comment(thread, text, **values):

@@ -151,24 +151,24 @@ def test_third_contractor_on_the_permit_cannot_enter_the_thread(
 def test_user_with_an_unrelated_permit_at_the_address_reaches_nothing(
     create_client, client, shared_permit, contractor_thread
 ):
-    neighbor = create_user()
-    create_threads(create_permit(neighbor, project=shared_permit.project))
-    neighbor_client = create_client(neighbor)
+    same_address_user = create_user()
+    create_threads(create_permit(same_address_user, project=shared_permit.project))
+    same_address_client = create_client(same_address_user)
     photo_id = put_photo(client, contractor_thread).json["id"]
     message_id = post_message(client, contractor_thread, attachmentIds=[photo_id]).json["id"]
 
     responses = [
-        post_message(neighbor_client, contractor_thread),
-        put_photo(neighbor_client, contractor_thread),
-        neighbor_client.post(
+        post_message(same_address_client, contractor_thread),
+        put_photo(same_address_client, contractor_thread),
+        same_address_client.post(
             f"/threads/{contractor_thread.id}/read", json={"messageIds": [message_id]}
         ),
-        neighbor_client.get(f"/attachments/{photo_id}"),
-        neighbor_client.get(f"/attachments/{photo_id}/thumbnail"),
+        same_address_client.get(f"/attachments/{photo_id}"),
+        same_address_client.get(f"/attachments/{photo_id}/thumbnail"),
     ]
 
     assert [response.status_code for response in responses] == [404] * 5
-    assert neighbor_client.get("/threads").json == {"threads": []}
-    synced_names = neighbor_client.get("/sync").json["changes"].keys()
+    assert same_address_client.get("/threads").json == {"threads": []}
+    synced_names = same_address_client.get("/sync").json["changes"].keys()
     assert not synced_names & {"threads", "messages", "notifications"}
     assert db.session.scalars(select(Thread)).all() == [contractor_thread]

@@ -12,12 +12,12 @@ def change_inspection(accela_fake, user, task_queue):
     record = accela_fake.create_record(user, address="418 Alder St", inspections=[request])
     run_link_refresh(link)
 
-    def change(**values):
+    def change_inspection_and_poll(**values):
         accela_fake.change_inspection(record, record.inspections[0], **values)
         run_link_refresh(link)
         task_queue.run_all()
 
-    return change
+    return change_inspection_and_poll
 
 
 def test_field_case_2_partial_approval_says_partial(client, change_inspection, sent_mails):

@@ -119,7 +119,7 @@ def test_nickname_appears_only_for_its_owner(client, other_client, user, shared_
     assert list_texts(other_client) == [("Passed: Framing · 418 Alder St", PERMIT_LINE)]
 
 
-def test_job_without_an_address_is_named_by_its_permit(client, user):
+def test_project_without_an_address_is_named_by_its_permit(client, user):
     notify_event(create_permit(user, project=create_project(address=None)), "result", result="pass")
 
     assert list_texts(client)[0][0] == "Passed: Framing · BLD27-00412"
@@ -128,13 +128,13 @@ def test_job_without_an_address_is_named_by_its_permit(client, user):
 def test_expired_link_and_unrelated_permit_get_nothing(
     create_client, other_user, other_client, shared_permit
 ):
-    neighbor = create_user()
-    create_permit(neighbor, project=shared_permit.project)
+    same_address_user = create_user()
+    create_permit(same_address_user, project=shared_permit.project)
     get_user_link(other_user.id).status = "expired"
 
     notify_event(shared_permit, "result", result="fail")
 
-    assert list_texts(other_client) == list_texts(create_client(neighbor)) == []
+    assert list_texts(other_client) == list_texts(create_client(same_address_user)) == []
 
 
 def test_old_notifications_are_removed_from_phones(client, shared_permit, clock):

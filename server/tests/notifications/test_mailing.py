@@ -17,12 +17,12 @@ from tests.message_factories import post_message
 
 @pytest.fixture
 def run_beat(clock, task_queue):
-    def run(**elapsed):
+    def advance_and_send_mails(**elapsed):
         clock.advance(**elapsed)
         enqueue_due_mails()
         task_queue.run_all()
 
-    return run
+    return advance_and_send_mails
 
 
 @pytest.fixture
@@ -141,7 +141,7 @@ def test_unread_messages_share_one_mail_after_five_minutes(
     assert "First\n\nSecond" in mail.body
 
 
-def test_read_message_is_not_mailed_and_does_not_hasten_the_next(
+def test_read_message_is_not_mailed_and_the_next_keeps_its_delay(
     client, other_client, contractor_thread, run_beat, sent_mails
 ):
     mark_read(other_client, contractor_thread, post_message(client, contractor_thread).json)

@@ -54,7 +54,7 @@ def test_link_that_expires_in_a_poll_is_followed_by_the_next(
     assert list_values(create_client(links[1].user), "inspections", "result") == ["pass"]
 
 
-def test_permit_without_an_active_link_rests_until_it_is_linked_again(
+def test_permit_without_an_active_link_is_not_polled_until_it_is_linked_again(
     accela_fake, link, permit, clock
 ):
     link.status = "expired"

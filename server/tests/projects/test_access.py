@@ -117,15 +117,15 @@ def test_record_contact_is_replaced_by_the_app_user_who_links(
     accela_fake.context.state.accounts[other_user.auth_subject].company = "Ruiz Electric"
     run_link_refresh(accela_fake.link_user(user))
 
-    def list_fellows():
+    def list_other_contractors():
         contacts = list_entities(client, "contacts")
         return [
             (item["userId"], item["company"]) for item in contacts if item["name"] == "Ana Ruiz"
         ]
 
-    assert list_fellows() == [(None, "Ruiz Electric")]
+    assert list_other_contractors() == [(None, "Ruiz Electric")]
     run_link_refresh(accela_fake.link_user(other_user))
-    assert list_fellows() == [(str(other_user.id), "Ruiz Electric")]
+    assert list_other_contractors() == [(str(other_user.id), "Ruiz Electric")]
 
 
 def test_new_display_name_reaches_fellow_contractors(accela_fake, user, other_user, client, links):

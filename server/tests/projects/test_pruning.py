@@ -19,7 +19,7 @@ def list_rows(model):
     return db.session.scalars(select(model)).all()
 
 
-def revoke_and_mark(link, record):
+def revoke_access_and_prune(link, record):
     run_link_refresh(link)
     record.logins.clear()
     run_link_refresh(link)
@@ -27,7 +27,7 @@ def revoke_and_mark(link, record):
 
 
 def test_inaccessible_permit_is_deleted_with_its_project_and_contacts(link, record, clock):
-    revoke_and_mark(link, record)
+    revoke_access_and_prune(link, record)
 
     clock.advance(days=RETENTION_PERIOD.days)
     prune_inaccessible_permits()
@@ -36,7 +36,7 @@ def test_inaccessible_permit_is_deleted_with_its_project_and_contacts(link, reco
 
 
 def test_inaccessible_permit_is_kept_within_the_retention_period(link, record, clock):
-    revoke_and_mark(link, record)
+    revoke_access_and_prune(link, record)
 
     clock.advance(days=RETENTION_PERIOD.days - 1)
     prune_inaccessible_permits()
@@ -45,7 +45,7 @@ def test_inaccessible_permit_is_kept_within_the_retention_period(link, record, c
 
 
 def test_regained_access_restarts_the_retention_period(user, link, record):
-    revoke_and_mark(link, record)
+    revoke_access_and_prune(link, record)
 
     record.logins.append(user.auth_subject)
     run_link_refresh(link)
@@ -57,7 +57,7 @@ def test_project_with_an_accessible_permit_loses_only_the_other_permit(
     accela_fake, user, client, link, record, clock
 ):
     accela_fake.create_record(user, number="KEPT")
-    revoke_and_mark(link, record)
+    revoke_access_and_prune(link, record)
     expected_changes = get_sync_page(client)["changes"]
 
     clock.advance(days=RETENTION_PERIOD.days)

@@ -5,7 +5,7 @@ from io import BytesIO
 from uuid import uuid4
 
 from tests.full_account import ADDRESS, FAILED_ITEM, MESSAGE_BODY, RETURN_URL, authorize_at_agency
-from tests.inspections.job import FRIDAY, build_key_header
+from tests.inspections.permit_driver import FRIDAY, build_key_header
 from tests.message_factories import encode_image
 
 PUBLIC_ROUTES = {
@@ -45,10 +45,10 @@ def list_inspection_cases(account):
     return [
         RouteCase(
             "GET /permits/{permit_id}/available-dates",
-            {"permit_id": str(account.job.permit_id)},
+            {"permit_id": str(account.driver.permit_id)},
             query={"type": "Framing"},
         ),
-        RouteCase("POST /inspections", body=account.job.build_request(type="Footing")),
+        RouteCase("POST /inspections", body=account.driver.build_request(type="Footing")),
         RouteCase(
             "POST /inspections/{inspection_id}/reschedule",
             booking,
@@ -95,7 +95,7 @@ def list_message_cases(account):
 
 def list_route_cases(account):
     """Return the cases in an order in which all succeed for account's user."""
-    job = account.job
+    driver = account.driver
     return [
         RouteCase("GET /sync", denied_status=None),
         RouteCase("POST /sync/refresh", denied_status=None),
@@ -115,12 +115,12 @@ def list_route_cases(account):
         RouteCase("DELETE /agency-links/{link_id}", {"link_id": account.link_id}),
         RouteCase(
             "POST /agency-links/authorizations",
-            body={"agencyId": job.agency_id, "returnUrl": RETURN_URL},
+            body={"agencyId": driver.agency_id, "returnUrl": RETURN_URL},
             denied_status=None,
         ),
         RouteCase(
             "POST /agency-links",
-            body=authorize_at_agency(job.client, job.record.logins[0]),
+            body=authorize_at_agency(driver.client, driver.record.logins[0]),
             denied_status=400,
         ),
         RouteCase("DELETE /me", denied_status=None),

@@ -12,7 +12,7 @@ from tests.security.route_cases import PUBLIC_ROUTES, list_route_cases
 from tests.sync_helpers import get_sync_page, list_entities, run_link_refresh
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
-# A project stands for an address, so a neighbour has the same one.
+# A project stands for an address, so a user with another permit there has the same one.
 PROJECT_ROUTES = {"GET /route", "PATCH /projects/{project_id}"}
 
 
@@ -26,14 +26,14 @@ def list_routes(app):
 
 def list_private_values(account, user):
     """Return every id in the account's sync, and its distinctive text."""
-    record = account.job.record
-    ids = UUID_PATTERN.findall(account.job.client.get("/sync").text)
+    record = account.driver.record
+    ids = UUID_PATTERN.findall(account.driver.client.get("/sync").text)
     texts = [user.auth_subject, user.display_name, ADDRESS, FAILED_ITEM, MESSAGE_BODY, NICKNAME]
     return {*ids, *texts, NOTES, record.id, record.number}
 
 
 def get_account_state(account):
-    changes = get_sync_page(account.job.client)["changes"]
+    changes = get_sync_page(account.driver.client)["changes"]
     return {entity["id"]: entity for entities in changes.values() for entity in entities}
 
 
@@ -52,7 +52,7 @@ def assert_denied(account, client, private_values, allowed_routes=()):
 
 
 @pytest.fixture
-def stranger(account):
+def unrelated_user(account):
     return create_user(display_name="Lou Park")
 
 
@@ -88,32 +88,32 @@ def test_every_case_succeeds_for_the_owner(account, client):
     assert {route: item.text for route, item in responses.items() if item.status_code >= 300} == {}
 
 
-def test_user_without_access_reaches_nothing(account, user, stranger, create_client):
-    assert_denied(account, create_client(stranger), list_private_values(account, user))
+def test_user_without_access_reaches_nothing(account, user, unrelated_user, create_client):
+    assert_denied(account, create_client(unrelated_user), list_private_values(account, user))
 
 
-def test_neighbour_with_an_unrelated_permit_reaches_only_the_project(
-    account, user, stranger, create_client, accela_fake
+def test_user_with_an_unrelated_permit_at_the_address_reaches_only_the_project(
+    account, user, unrelated_user, create_client, accela_fake
 ):
-    link = accela_fake.link_user(stranger)
-    accela_fake.create_record(stranger, address=ADDRESS)
+    link = accela_fake.link_user(unrelated_user)
+    accela_fake.create_record(unrelated_user, address=ADDRESS)
     run_link_refresh(link)
-    neighbour_client = create_client(stranger)
-    assert list_entities(neighbour_client, "projects")[0]["id"] == account.project_id
-    account.job.change_at_agency(state="scheduled", day_offset=5)
+    same_address_client = create_client(unrelated_user)
+    assert list_entities(same_address_client, "projects")[0]["id"] == account.project_id
+    account.driver.change_at_agency(state="scheduled", day_offset=5)
 
     private_values = list_private_values(account, user) - {account.project_id, ADDRESS}
 
-    assert_denied(account, neighbour_client, private_values, PROJECT_ROUTES)
+    assert_denied(account, same_address_client, private_values, PROJECT_ROUTES)
 
 
 def test_user_who_lost_access_reaches_nothing(account, user, other_user, other_client):
     """Removals name what the user had synced, and only that."""
-    job = account.job
+    driver = account.driver
     synced_ids = set(UUID_PATTERN.findall(other_client.get("/sync").text))
-    job.record.logins.remove(other_user.auth_subject)
+    driver.record.logins.remove(other_user.auth_subject)
     run_link_refresh(get_user_link(other_user.id))
-    job.book_inspection(type="Drywall")
+    driver.book_inspection(type="Drywall")
     private_values = list_private_values(account, user)
 
     changes = str(get_sync_page(other_client)["changes"])

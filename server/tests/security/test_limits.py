@@ -34,13 +34,13 @@ def server_url(shared_app):
 def send_request(server_url, clock, user):
     clock.now = get_system_time()
 
-    def send(method, path, sender=user, **options):
+    def send_as_user(method, path, sender=user, **options):
         headers = options.pop("headers", {}) | create_token_header(sender.id)
         return requests.request(
             method, server_url + path, headers=headers, timeout=TIMEOUT_SECONDS, **options
         )
 
-    return send
+    return send_as_user
 
 
 def build_upload(thread, content):

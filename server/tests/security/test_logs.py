@@ -96,8 +96,8 @@ def test_database_error_logs_no_row_values(log_stream, client, contractor_thread
     assert_not_logged(log_stream, [MESSAGE_BODY])
 
 
-def test_agency_call_is_logged_with_the_request_id_and_trace_id(log_stream, shared_job, client):
-    path = f"/permits/{shared_job.permit_id}/available-dates?type=Framing"
+def test_agency_call_is_logged_with_the_request_id_and_trace_id(log_stream, shared_driver, client):
+    path = f"/permits/{shared_driver.permit_id}/available-dates?type=Framing"
 
     response = client.get(path, headers={"X-Request-Id": "request-0001"})
 

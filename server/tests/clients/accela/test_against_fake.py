@@ -58,7 +58,7 @@ def test_records_come_with_address_and_contacts(accela_client, record):
     assert {contact.name for contact in listed_record.contacts} == {"Sam Lee"}
 
 
-def test_relations_and_holds(accela_client, accela_fake, user, record):
+def test_relations_and_holds_are_listed_by_record(accela_client, accela_fake, user, record):
     child = accela_fake.create_record(user, parent=record.id, holds=[{"name": "Fees due"}])
 
     assert accela_client.list_relations_by_record([record.id, child.id]) == {
@@ -130,7 +130,7 @@ def test_results_and_failed_items_in_each_vocabulary(accela_fake, user, agency_i
     assert client.list_failed_items(listed[0].external_id) == Listing(("Nails",))
 
 
-def test_comments(accela_client, record):
+def test_created_comment_is_listed_as_a_citizens(accela_client, record):
     comment_id = accela_client.create_comment(record.id, "Gate’s open <3")
 
     [comment] = accela_client.list_comments(record.id).items
@@ -140,7 +140,7 @@ def test_comments(accela_client, record):
     assert accela_client.list_comments_by_record([record.id])[record.id].items == (comment,)
 
 
-def test_documents(accela_client, record):
+def test_uploaded_document_is_listed(accela_client, record):
     document_id = accela_client.upload_document(record.id, "a.jpg", b"jpeg", "image/jpeg", "Photo")
 
     assert accela_client.list_documents(record.id).items == (

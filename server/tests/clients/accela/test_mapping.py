@@ -118,20 +118,20 @@ def test_street_line_is_readable(address, expected_line):
     assert map_primary_address([address]).street_line == expected_line
 
 
-def get_key(line):
+def get_address_key(line):
     return map_primary_address([{"addressLine1": line, "city": "Riverton"}]).key
 
 
 def test_spellings_of_one_site_have_one_key():
-    assert get_key("12 North Elm Street, Apt. #4") == get_key("12 N ELM ST UNIT 4")
+    assert get_address_key("12 North Elm Street, Apt. #4") == get_address_key("12 N ELM ST UNIT 4")
 
 
 def test_lots_at_one_street_number_have_different_keys():
-    assert get_key("12 Elm St Lot 4") != get_key("12 Elm St Lot 5")
+    assert get_address_key("12 Elm St Lot 4") != get_address_key("12 Elm St Lot 5")
 
 
 def test_street_without_a_number_has_no_key():
-    assert get_key("Elm St") is None
+    assert get_address_key("Elm St") is None
 
 
 def test_primary_address_is_used_and_x_is_the_longitude():

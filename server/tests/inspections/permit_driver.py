@@ -30,7 +30,7 @@ def list_events(inspection):
     return [entry["event"] for entry in inspection["timeline"]]
 
 
-class Job:
+class PermitDriver:
     def __init__(self, accela_fake, record, user, client, clock, task_queue):
         self.accela_fake = accela_fake
         self.record = record
