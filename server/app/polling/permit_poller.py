@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from datetime import datetime
 from functools import partial
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import select
@@ -72,17 +73,13 @@ def poll_batch(agency_id: str, permit_ids: Sequence[UUID]) -> None:
         commit()
 
     while untried_link_ids:
-        link_counts = Counter(
-            link_id for link_ids in untried_link_ids.values() for link_id in link_ids
-        )
+        link_counts = Counter(chain.from_iterable(untried_link_ids.values()))
         [(link_id, _)] = link_counts.most_common(1)
-        fallback_link_ids = {
-            permit_id: [
-                other_id for other_id in untried_link_ids.pop(permit_id) if other_id != link_id
-            ]
-            for permit_id in list(untried_link_ids)
-            if link_id in untried_link_ids[permit_id]
-        }
+        fallback_link_ids: LinkIdsByPermit = {}
+        for permit_id, link_ids in list(untried_link_ids.items()):
+            if link_id in link_ids:
+                link_ids.remove(link_id)
+                fallback_link_ids[permit_id] = untried_link_ids.pop(permit_id)
         untried_link_ids |= poll_with_link(agency_id, link_id, fallback_link_ids)
 
 
