@@ -34,6 +34,7 @@ export function useAttentionActions({ action, agency, project, permit, inspectio
         type: inspection.type,
         reinspectionOfId: inspection.id,
       }),
+    rebook: () => openRequestForm({ permitId: inspection.permitId, type: inspection.type }),
     edit: () => openRequestForm({ draftId: inspection.id }),
     book: () => openRequestForm({ permitId: permit.id }),
     send: () => sending.run(),

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { FlatList } from "react-native";
 
 import AttentionCard from "../components/Today/AttentionCard";
@@ -5,6 +6,7 @@ import VisitCard from "../components/Today/VisitCard";
 import DetailHeader from "../components/ui/DetailHeader";
 import EmptyState from "../components/ui/EmptyState";
 import FirstLoadState from "../components/ui/FirstLoadState";
+import Notice from "../components/ui/Notice";
 import OfflineBanner from "../components/ui/OfflineBanner";
 import Screen from "../components/ui/Screen";
 import SectionTitle from "../components/ui/SectionTitle";
@@ -12,6 +14,10 @@ import SyncErrorBanner from "../components/ui/SyncErrorBanner";
 import { useSyncStatus } from "../hooks/useSyncStatus";
 import { useToday } from "../hooks/useToday";
 import { LIST_CONTENT_STYLE } from "../styles";
+import { formatAttentionCount } from "../utils/attention";
+
+/** From this many visits on, "Needs attention" starts below the first screen. */
+const SHORTCUT_VISIT_COUNT = 3;
 
 function listSectionRows(sectionTitle, items) {
   return items.length > 0 ? [{ key: sectionTitle, sectionTitle }, ...items] : [];
@@ -37,18 +43,34 @@ function NoRows({ syncStatus }) {
 export default function TodayScreen() {
   const { todayVisits, tomorrowVisits, attentionItems } = useToday();
   const syncStatus = useSyncStatus();
-  const rows = [
+  const listRef = useRef(null);
+  const visitRows = [
     ...listSectionRows("Inspections today", todayVisits),
     ...listSectionRows("Tomorrow", tomorrowVisits),
-    ...listSectionRows("Needs attention", attentionItems),
   ];
+  const rows = [...visitRows, ...listSectionRows("Needs attention", attentionItems)];
+  const visitCount = todayVisits.length + tomorrowVisits.length;
+
+  const attentionShortcut = attentionItems.length > 0 && visitCount >= SHORTCUT_VISIT_COUNT && (
+    <Notice
+      tone="warning"
+      message={formatAttentionCount(attentionItems.length)}
+      actionLabel="Show"
+      onAction={() => listRef.current.scrollToIndex({ index: visitRows.length })}
+    />
+  );
 
   return (
     <Screen header={<DetailHeader title="Today" subtitle={syncStatus.lastSyncedLabel} />}>
       <OfflineBanner />
       <SyncErrorBanner syncStatus={syncStatus} />
       <FlatList
+        ref={listRef}
         data={rows}
+        ListHeaderComponent={attentionShortcut || null}
+        onScrollToIndexFailed={({ averageItemLength, index }) =>
+          listRef.current.scrollToOffset({ offset: averageItemLength * index })
+        }
         renderItem={renderRow}
         ListEmptyComponent={<NoRows syncStatus={syncStatus} />}
         refreshing={syncStatus.isRefreshing}

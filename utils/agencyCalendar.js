@@ -139,13 +139,13 @@ export function getDateErrorMessage(date, calendar) {
   return `${describeErrorCode(errorCode, date, calendar)} ${advice}`;
 }
 
-/** Returns "Book by 3:00 PM for tomorrow" for date, or null when the agency has no cutoff. */
-export function getCutoffNotice(date, { agency, now }) {
-  if (!agency.nextDayCutoffTime) return null;
+/** Returns "Book by 3:00 PM for tomorrow" for date, or null when no cutoff is ahead. */
+export function getCutoffNotice(date, { agency, now }, verb = "Book") {
+  if (!agency.nextDayCutoffTime || now >= getBookingDeadline(date, agency)) return null;
 
   const today = getLocalDate(now, agency.timezone);
   const cutoffDate = getPreviousBusinessDay(date, agency);
   const cutoffDay = cutoffDate === today ? "" : ` ${formatInlineDate(cutoffDate, today)}`;
   const cutoffTime = formatClockTime(agency.nextDayCutoffTime);
-  return `Book by ${cutoffTime}${cutoffDay} for ${formatInlineDate(date, today)}`;
+  return `${verb} by ${cutoffTime}${cutoffDay} for ${formatInlineDate(date, today)}`;
 }

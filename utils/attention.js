@@ -1,9 +1,16 @@
 /** Derives the Today screen from project summaries (see summarizeProject). */
+import { getCutoffNotice } from "./agencyCalendar";
 import { addDays, formatInlineDate, getLocalDate } from "./dates";
 import { getRefusalMessage } from "./errorMessages";
 import { isOverdue } from "./inspectionGroups";
-import { getInspectionDate, getVisitBounds } from "./inspectionSchedule";
-import { getCorrectionProgress, isUnsent } from "./inspectionStatus";
+import { getInspectionDate } from "./inspectionSchedule";
+import {
+  getCorrectionProgress,
+  getInspectionTitle,
+  getTypeKey,
+  isDeclined,
+  isUnsent,
+} from "./inspectionStatus";
 import { EXPIRY_WARNING_DAYS, getPermitExpiry, isPermitBookable } from "./permitProgress";
 
 /**
@@ -13,7 +20,7 @@ import { EXPIRY_WARNING_DAYS, getPermitExpiry, isPermitBookable } from "./permit
  * @property {string} title
  * @property {string} subtitle Names the job or the agency.
  * @property {string} message
- * @property {"reinspect" | "edit" | "send" | "call" | "book" | "open" | "relink"} action
+ * @property {"reinspect" | "rebook" | "edit" | "send" | "call" | "book" | "open" | "relink"} action
  * @property {import("../api/types").Agency} agency
  * @property {import("../api/types").Project} [project]
  * @property {import("../api/types").Permit} [permit]
@@ -21,7 +28,19 @@ import { EXPIRY_WARNING_DAYS, getPermitExpiry, isPermitBookable } from "./permit
  */
 
 /** Most urgent first. */
-const ATTENTION_KINDS = ["refused", "unsent", "failed", "linkExpired", "overdue", "expiring"];
+const ATTENTION_KINDS = [
+  "linkExpired",
+  "refused",
+  "cancelled",
+  "unsent",
+  "draft",
+  "failed",
+  "partial",
+  "overdue",
+  "expiring",
+];
+/** Days past its date for which a cancellation is listed, since the user cannot dismiss one. */
+const CANCELLATION_RETENTION_DAYS = 7;
 const FINISHED_PERMIT_STATUSES = ["finaled", "closed"];
 
 /** Returns the project's title, or its permit numbers when it has no address or nickname. */
@@ -51,22 +70,64 @@ function getFailureMessage(inspection) {
   return items.length > 0 ? `${label}. No re-inspection is booked.` : "No re-inspection is booked.";
 }
 
-/** A failure needs nothing more once it is booked again or its permit is finished. */
+/** Returns the permit of inspection, or null once its type is rebooked or the permit is finished. */
+function findUnbookedPermit({ permits, openVisits }, inspection) {
+  const permit = permits.find(({ id }) => id === inspection.permitId);
+  const isRebooked = openVisits.some(
+    (visit) => getTypeKey(visit.inspection) === getTypeKey(inspection),
+  );
+  return isRebooked || FINISHED_PERMIT_STATUSES.includes(permit.status) ? null : permit;
+}
+
 function listFailureItems(summary) {
-  return summary.failures.flatMap((inspection) => {
-    const permit = summary.permits.find(({ id }) => id === inspection.permitId);
-    const isRebooked = summary.openVisits.some(
-      (visit) =>
-        visit.inspection.permitId === permit.id && visit.inspection.type === inspection.type,
-    );
-    if (isRebooked || FINISHED_PERMIT_STATUSES.includes(permit.status)) return [];
+  return summary.unpassedResults.flatMap((inspection) => {
+    const permit = findUnbookedPermit(summary, inspection);
+    if (!permit) return [];
+    const isFailed = inspection.result === "fail";
     return createInspectionItem(summary, inspection, {
-      kind: "failed",
-      title: `${inspection.type} failed`,
+      kind: isFailed ? "failed" : "partial",
+      title: `${inspection.type} ${isFailed ? "failed" : "partly passed"}`,
       message: getFailureMessage(inspection),
       action: isPermitBookable(permit) ? "reinspect" : "open",
     });
   });
+}
+
+function listCancellationItems(summary, today) {
+  const firstDate = addDays(today, -CANCELLATION_RETENTION_DAYS);
+  return summary.agencyCancellations.flatMap((inspection) => {
+    const isRecent = getInspectionDate(inspection, summary.agency) >= firstDate;
+    const permit = isRecent && findUnbookedPermit(summary, inspection);
+    if (!permit) return [];
+    return createInspectionItem(summary, inspection, {
+      kind: "cancelled",
+      title: `${inspection.type} ${isDeclined(inspection) ? "declined" : "cancelled"}`,
+      message: inspection.cancellationReason ?? "The agency gave no reason.",
+      action: isPermitBookable(permit) ? "rebook" : "open",
+    });
+  });
+}
+
+/** Returns sentence, and the cutoff for the request's date while that is ahead. */
+function appendCutoff(sentence, { preferredDate }, agency, now) {
+  const cutoffNotice = getCutoffNotice(preferredDate, { agency, now }, "Send");
+  return cutoffNotice ? `${sentence} ${cutoffNotice}.` : sentence;
+}
+
+/** Only a draft with a current date can be mistaken for a request. */
+function listDraftItems(summary, today, now) {
+  const { agency, drafts } = summary;
+  return drafts
+    .filter(({ preferredDate }) => preferredDate >= today)
+    .map((draft) => {
+      const sentence = `Your request for ${getDateText(draft, agency, today)} is still a draft.`;
+      return createInspectionItem(summary, draft, {
+        kind: "draft",
+        title: `${getInspectionTitle(draft)} not submitted`,
+        message: appendCutoff(sentence, draft, agency, now),
+        action: "edit",
+      });
+    });
 }
 
 function listRefusedItems(summary) {
@@ -80,16 +141,16 @@ function listRefusedItems(summary) {
   );
 }
 
-function listOpenVisitItems(summary, now) {
+function listOpenVisitItems(summary, today, now) {
   const { agency } = summary;
-  const today = getLocalDate(now, agency.timezone);
 
   return summary.openVisits.flatMap(({ inspection, date }) => {
     if (isUnsent(inspection)) {
+      const sentence = `The agency doesn’t have your request for ${getDateText(inspection, agency, today)}.`;
       return createInspectionItem(summary, inspection, {
         kind: "unsent",
         title: `${inspection.type} not sent yet`,
-        message: `The agency doesn’t have your request for ${getDateText(inspection, agency, today)}.`,
+        message: appendCutoff(sentence, inspection, agency, now),
         action: inspection.isQueued ? "send" : "open",
       });
     }
@@ -125,10 +186,17 @@ function listExpiryItems({ project, agency, permits, title }, now) {
 /** Returns one project's AttentionItems. Its stale data yields none while its link is expired. */
 export function listProjectAttentionItems(summary, now) {
   if (summary.isLinkExpired) return [];
+  const today = getLocalDate(now, summary.agency.timezone);
+  const requestItems = [...listRefusedItems(summary), ...listCancellationItems(summary, today)];
+  // The row of a re-inspection that was refused or cancelled replaces that of its failure.
+  const requestedKeys = requestItems.map(({ inspection }) => getTypeKey(inspection));
   return [
-    ...listRefusedItems(summary),
-    ...listOpenVisitItems(summary, now),
-    ...listFailureItems(summary),
+    ...requestItems,
+    ...listOpenVisitItems(summary, today, now),
+    ...listDraftItems(summary, today, now),
+    ...listFailureItems(summary).filter(
+      ({ inspection }) => !requestedKeys.includes(getTypeKey(inspection)),
+    ),
     ...listExpiryItems(summary, now),
   ];
 }
@@ -146,28 +214,10 @@ export function createExpiredLinkItem(agency) {
   };
 }
 
-export function compareAttentionItems(first, second) {
-  return ATTENTION_KINDS.indexOf(first.kind) - ATTENTION_KINDS.indexOf(second.kind);
+export function formatAttentionCount(itemCount) {
+  return `${itemCount} ${itemCount === 1 ? "needs" : "need"} attention`;
 }
 
-/**
- * Returns one project's visits on its agency's current and next day, as {key, day, startAt, today,
- * inspection, permit, project, agency}, with day "today" or "tomorrow". Unsent ones are not visits.
- */
-export function listProjectVisits({ project, agency, permits, openVisits }, now) {
-  const today = getLocalDate(now, agency.timezone);
-  const daysByDate = { [today]: "today", [addDays(today, 1)]: "tomorrow" };
-
-  return openVisits
-    .filter(({ inspection, date }) => date in daysByDate && !isUnsent(inspection))
-    .map(({ inspection, date }) => ({
-      key: `visit:${inspection.id}`,
-      day: daysByDate[date],
-      startAt: getVisitBounds(inspection, agency).startAt,
-      today,
-      inspection,
-      permit: permits.find(({ id }) => id === inspection.permitId),
-      project,
-      agency,
-    }));
+export function compareAttentionItems(first, second) {
+  return ATTENTION_KINDS.indexOf(first.kind) - ATTENTION_KINDS.indexOf(second.kind);
 }

@@ -46,6 +46,11 @@ export function isDraft(inspection) {
   return inspection.status === "draft" && !isRefused(inspection);
 }
 
+/** True for a request that the agency accepted and later turned down. */
+export function isDeclined({ status, timeline }) {
+  return status === "cancelled" && timeline.at(-1)?.event === "declined";
+}
+
 /** True when the agency cannot have the request, so it can still be edited or discarded. */
 export function isEditable(inspection) {
   return (
@@ -132,11 +137,39 @@ export function listResults(inspections) {
   );
 }
 
+/** Returns the key that all attempts at one type on one permit share. */
+export function getTypeKey({ permitId, type }) {
+  return `${permitId}:${type}`;
+}
+
+/** Returns the last of inspections for each permit and type. */
+export function listLastAttempts(inspections) {
+  const entries = inspections.map((inspection) => [getTypeKey(inspection), inspection]);
+  return [...new Map(entries).values()];
+}
+
+/**
+ * Returns the inspections that the agency declined or cancelled, and that no newer request of their
+ * type follows. A cancellation in the app has no cancellationReason.
+ */
+export function listAgencyCancellations(inspections) {
+  const isCancelledByAgency = (inspection) =>
+    isDeclined(inspection) || Boolean(inspection.cancellationReason);
+  const isNewestRequest = (inspection) =>
+    !inspections.some(
+      (other) =>
+        getTypeKey(other) === getTypeKey(inspection) &&
+        !isDraft(other) &&
+        toTimestamp(other.createdAt) > toTimestamp(inspection.createdAt),
+    );
+  return inspections.filter(isCancelledByAgency).filter(isNewestRequest);
+}
+
 /** Returns, newest first, the last failure of each permit and type that has not passed since. */
 export function getUnresolvedFailures(inspections) {
   const failuresByKey = new Map();
   for (const inspection of listResults(inspections)) {
-    const key = `${inspection.permitId}:${inspection.type}`;
+    const key = getTypeKey(inspection);
     if (inspection.result === "fail") failuresByKey.set(key, inspection);
     if (inspection.result === "pass") failuresByKey.delete(key);
   }

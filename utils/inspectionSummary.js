@@ -1,4 +1,5 @@
 /** The wording of Inspection Detail. A graph is {inspection, permit, project, agency}. */
+import { getCutoffNotice } from "./agencyCalendar";
 import { formatDateTime, formatRelativeDate, getLocalDate } from "./dates";
 import { getRefusalMessage } from "./errorMessages";
 import { isOverdue } from "./inspectionGroups";
@@ -44,7 +45,10 @@ function listMessages(graph, { now, isOnline }) {
   if (inspection.status === "completed") return [inspection.resultComments];
   if (inspection.status === "cancelled") return [inspection.cancellationReason];
   if (isRefused(inspection)) return [getRefusalMessage(inspection)];
-  if (isUnsent(inspection)) return [describeUnsent(graph, isOnline)];
+  if (isUnsent(inspection)) {
+    const cutoffNotice = getCutoffNotice(inspection.preferredDate, { agency, now }, "Send");
+    return [describeUnsent(graph, isOnline), cutoffNotice && `${cutoffNotice}.`];
+  }
   if (inspection.pendingAction) {
     return [`Waiting for ${agency.name} to confirm the change. The booking stands until they do.`];
   }

@@ -2,9 +2,13 @@ import { getInspectionDate, sortAttempts } from "./inspectionSchedule";
 import {
   getResultDisplay,
   getUnresolvedFailures,
+  isDraft,
   isOpen,
   isRefused,
+  listAgencyCancellations,
+  listLastAttempts,
   listResults,
+  needsReinspection,
 } from "./inspectionStatus";
 import { createSearchKey } from "./search";
 
@@ -45,10 +49,10 @@ function getProjectSubtitle(project, permits) {
  * Returns resultBadge, the {label, icon, tone} of the last result or null. It names the unresolved
  * failures when that result is one of them; after any other result, failureLabel names them.
  */
-function getResultLabels(failures, inspections) {
+function getResultLabels(failures, results) {
   const subject = failures.length === 1 ? failures[0].type : failures.length;
   const failureLabel = failures.length > 0 ? `${subject} failed` : null;
-  const lastResult = listResults(inspections).at(-1)?.result;
+  const lastResult = results.at(-1)?.result;
   if (lastResult === "fail") {
     return {
       resultBadge: { ...getResultDisplay("fail"), label: failureLabel },
@@ -70,7 +74,8 @@ function getSortRank({ project, isLinkExpired, failures, openVisits }) {
  * depend on the time, so it can be memoized until one of the inputs changes.
  */
 export function summarizeProject({ project, agency, isLinkExpired, permits, inspections }) {
-  const failures = getUnresolvedFailures(inspections);
+  const results = listResults(inspections);
+  const failures = getUnresolvedFailures(results);
   const openVisits = sortAttempts(inspections.filter(isOpen)).map((inspection) => ({
     inspection,
     date: getInspectionDate(inspection, agency),
@@ -85,10 +90,14 @@ export function summarizeProject({ project, agency, isLinkExpired, permits, insp
     isLinkExpired,
     title,
     subtitle: getProjectSubtitle(project, permits),
+    results,
     failures,
+    unpassedResults: listLastAttempts(results).filter(needsReinspection),
     openVisits,
+    drafts: inspections.filter(isDraft),
+    agencyCancellations: listAgencyCancellations(inspections),
     refusedRequests: inspections.filter(isRefused),
-    ...getResultLabels(failures, inspections),
+    ...getResultLabels(failures, results),
     searchKey: createSearchKey([
       project.nickname,
       getFullAddress(project),

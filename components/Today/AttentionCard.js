@@ -9,6 +9,9 @@ import ActionCard from "./ActionCard";
 
 const KIND_ICONS = {
   refused: { icon: "alert-circle", tone: "danger" },
+  cancelled: { icon: "ban", tone: "danger" },
+  draft: { icon: "create", tone: "warning" },
+  partial: { icon: "remove-circle", tone: "warning" },
   unsent: { icon: "cloud-upload", tone: "warning" },
   failed: { icon: "close-circle", tone: "danger" },
   linkExpired: { icon: "unlink", tone: "danger" },
@@ -18,6 +21,7 @@ const KIND_ICONS = {
 
 const ACTION_BUTTONS = {
   reinspect: { label: "Request re-inspection", icon: "refresh" },
+  rebook: { label: "Request again", icon: "refresh" },
   edit: { label: "Edit request", icon: "create-outline" },
   send: { label: "Send now", icon: "cloud-upload-outline" },
   call: { label: "Call agency", icon: "call-outline" },

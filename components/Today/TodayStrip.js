@@ -5,6 +5,7 @@ import { ROUTES } from "../../constants/routes";
 import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { useToday } from "../../hooks/useToday";
 import { SPACING } from "../../styles";
+import { formatAttentionCount } from "../../utils/attention";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
@@ -22,8 +23,7 @@ export default function TodayStrip() {
   const hasLargeText = useHasLargeText();
   const visitText = getVisitText(today);
   const attentionCount = today.isComplete ? today.attentionItems.length : 0;
-  const attentionText =
-    attentionCount > 0 && `${attentionCount} ${attentionCount === 1 ? "needs" : "need"} attention`;
+  const attentionText = attentionCount > 0 && formatAttentionCount(attentionCount);
 
   return (
     <Card

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { useDirections } from "../../hooks/useDirections";
 import { useOpenInspection } from "../../hooks/useOpenInspection";
 import { getArrivalLabel, getInspectionDate, getTimeLabel } from "../../utils/inspectionSchedule";
-import { getStatusDisplay } from "../../utils/inspectionStatus";
+import { getStatusDisplay, isOpen } from "../../utils/inspectionStatus";
 import { getProjectTitle } from "../../utils/projectSummary";
 import DateTile from "../Inspection/DateTile";
 import InspectionStatusBadge from "../Inspection/InspectionStatusBadge";
@@ -12,7 +12,7 @@ import Button from "../ui/Button";
 import TitleRow from "../ui/TitleRow";
 import ActionCard from "./ActionCard";
 
-/** A visit of today or tomorrow, with the agency's arrival estimate and Directions. */
+/** A visit of today or tomorrow. Until its result, it has the arrival estimate and Directions. */
 function VisitCard({ visit: { inspection, permit, project, agency, today } }) {
   const openInspection = useOpenInspection();
   const { openDirections, hasDirections } = useDirections();
@@ -25,7 +25,7 @@ function VisitCard({ visit: { inspection, permit, project, agency, today } }) {
   const statusLabel = getStatusDisplay(inspection).label;
   const spokenParts = [inspection.type, statusLabel, projectTitle, timeText, caption];
 
-  const directionsButton = hasDirections(project) && (
+  const directionsButton = isOpen(inspection) && hasDirections(project) && (
     <Button
       variant="secondary"
       icon="navigate"

@@ -1,9 +1,16 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { FlatList } from "react-native";
 
 import { ROUTES } from "../../constants/routes";
 import { submitInspectionRequests } from "../../context/store/thunks/inspectionRequests";
+import { pressButton } from "../support/controls";
 import { buildAccount, buildAgencyLink, buildPermit } from "../support/entities";
-import { buildFailed, buildRefused, buildScheduled } from "../support/inspectionBuilders";
+import {
+  buildCompleted,
+  buildFailed,
+  buildRefused,
+  buildScheduled,
+} from "../support/inspectionBuilders";
 import { renderApp } from "../support/renderApp";
 
 const buildVisit = (date, overrides) =>
@@ -16,7 +23,6 @@ const buildVisit = (date, overrides) =>
 
 const renderToday = (overrides, options) =>
   renderApp({ account: buildAccount(overrides), route: ROUTES.TODAY, ...options });
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
 test("the strip on Projects counts both parts and opens Today", async () => {
   const inspections = [buildVisit("2026-03-03", { type: "Insulation" }), buildFailed()];
@@ -56,6 +62,39 @@ test("a visit shows the arrival estimate and opens Directions", async () => {
   await waitFor(() =>
     expect(services.linking.openURL).toHaveBeenCalledWith(expect.stringContaining("412%20Maple")),
   );
+});
+
+test("a visit stays on the day of its result, without Directions", async () => {
+  const passedToday = buildCompleted({ type: "Footing", completedAt: "2026-03-03T08:15:00-08:00" });
+
+  await renderToday({ inspections: [passedToday, buildCompleted({ id: "yesterday" })] });
+
+  expect(screen.getByRole("button", { name: /^Footing, Passed/ })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^(Framing|Directions)/ })).toBeNull();
+});
+
+test("visits are ordered by their arrival estimate", async () => {
+  const estimatedArrivalStartAt = "2026-03-03T11:00:00-08:00";
+  const lateVisit = buildVisit("2026-03-03", { type: "Footing", estimatedArrivalStartAt });
+
+  await renderToday({ inspections: [lateVisit, buildVisit("2026-03-03", { id: "early" })] });
+
+  expect(screen.getAllByRole("button", { name: /, Scheduled/ })[0]).toHaveAccessibleName(
+    /^Framing/,
+  );
+});
+
+test("a day of many visits starts with a shortcut to Needs attention", async () => {
+  const visits = ["Footing", "Roof", "Drywall"].map((type) =>
+    buildVisit("2026-03-03", { id: type, type }),
+  );
+  const scrollToIndex = jest.spyOn(FlatList.prototype, "scrollToIndex");
+  await renderToday({ inspections: [...visits, buildFailed()] });
+
+  pressButton("Show");
+
+  expect(screen.getByText("1 needs attention")).toBeOnTheScreen();
+  expect(scrollToIndex).toHaveBeenCalledWith({ index: visits.length + 1 });
 });
 
 test("an empty day says that all is clear", async () => {

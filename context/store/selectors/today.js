@@ -5,8 +5,8 @@ import {
   compareAttentionItems,
   createExpiredLinkItem,
   listProjectAttentionItems,
-  listProjectVisits,
 } from "../../../utils/attention";
+import { listProjectVisits } from "../../../utils/visits";
 import { selectLinkedAgencies } from "./linkedAgencies";
 import { memoizeByReference } from "./memoize";
 import { selectProjectSummaries } from "./projectSummaries";
