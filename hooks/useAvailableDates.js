@@ -36,8 +36,7 @@ function waitAtMost(promise, timeoutMs) {
 /**
  * Returns the calendar, {agency, now, availableDates}, on which all of types can be booked: cached
  * at once, then fetched. availabilityStatus is "loading", "unchecked" or "checked".
- * recheckDate(date) fetches again and resolves with whether date is still open. types must keep
- * its identity between renders.
+ * recheckDate(date) fetches again and resolves with whether date is still open.
  */
 export function useAvailableDates({ agency, permitId, types }) {
   const dispatch = useDispatch();
@@ -47,18 +46,19 @@ export function useAvailableDates({ agency, permitId, types }) {
   const isOnline = useSelector(selectIsOnline);
   const lookups = useSelector((state) => selectLookups(state, permitId, types), shallowEqual);
   const [lastLoad, setLastLoad] = useState(null);
+  const typesKey = JSON.stringify(types);
 
   useEffect(() => {
     let isCurrent = true;
-    if (isOnline && types.length > 0) {
-      loadDates(dispatch, permitId, types).then((isLoaded) => {
-        if (isCurrent) setLastLoad({ types, isLoaded });
+    if (isOnline) {
+      loadDates(dispatch, permitId, JSON.parse(typesKey)).then((isLoaded) => {
+        if (isCurrent) setLastLoad({ permitId, typesKey, isLoaded });
       });
     }
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, isOnline, permitId, types]);
+  }, [dispatch, isOnline, permitId, typesKey]);
 
   function createCalendar(currentLookups, instant) {
     const calendar = { agency, now: instant };
@@ -68,7 +68,9 @@ export function useAvailableDates({ agency, permitId, types }) {
   function getAvailabilityStatus() {
     if (types.length === 0) return "checked";
     if (!isOnline) return "unchecked";
-    if (lastLoad?.types !== types) return lookups.every(Boolean) ? "checked" : "loading";
+    if (lastLoad?.typesKey !== typesKey || lastLoad.permitId !== permitId) {
+      return lookups.every(Boolean) ? "checked" : "loading";
+    }
     return lastLoad.isLoaded ? "checked" : "unchecked";
   }
 

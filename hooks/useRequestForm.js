@@ -10,6 +10,7 @@ import {
 } from "../context/store/thunks/inspectionRequests";
 import { getEarliestDate } from "../utils/agencyCalendar";
 import { isDraft } from "../utils/inspectionStatus";
+import { isPermitBookable } from "../utils/permitProgress";
 import { checkRequestForm, getInitialValues, sortTypes } from "../utils/requestForm";
 import { useAutosave } from "./useAutosave";
 import { useAvailableDates } from "./useAvailableDates";
@@ -27,14 +28,18 @@ export function useRequestForm(projectGraph, params) {
   const [isEdited, setIsEdited] = useState(false);
   const { scheduleSave, flushSave, hasSaveFailed } = useAutosave();
   const { permitId, types } = enteredValues;
+  const permit = permits.find((candidate) => candidate.id === permitId);
+  const inspections = projectGraph.inspections.filter((row) => row.permitId === permitId);
+  const typeOptions = permit ? sortTypes(permit, inspections) : [];
+
+  // The agency's calendar is per type. Until one is selected, that of the likeliest type is shown.
+  const defaultTypes = permit && isPermitBookable(permit) ? typeOptions.slice(0, 1) : [];
   const { calendar, availabilityStatus, recheckDate } = useAvailableDates({
     agency,
     permitId,
-    types,
+    types: types.length > 0 ? types : defaultTypes,
   });
 
-  const permit = permits.find((candidate) => candidate.id === permitId);
-  const inspections = projectGraph.inspections.filter((row) => row.permitId === permitId);
   const savedRequest = projectGraph.inspections.find((row) => row.id === id);
   const suggestedDate = params.reinspectionOfId ? getEarliestDate(calendar) : null;
   const values = { ...enteredValues, preferredDate: enteredValues.preferredDate ?? suggestedDate };
@@ -84,7 +89,7 @@ export function useRequestForm(projectGraph, params) {
   return {
     values,
     permit,
-    typeOptions: permit ? sortTypes(permit, inspections) : [],
+    typeOptions,
     calendar,
     availabilityStatus,
     ...(permit && checkRequestForm(id, values, { ...calendar, permit, inspections })),

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { useServices } from "../context/ServicesContext";
@@ -16,11 +16,10 @@ export function useRescheduleForm({ inspection, agency }) {
   const isOnline = useSelector(selectIsOnline);
   const currentWindow = inspection.window ?? "any";
   const [values, setValues] = useState({ preferredDate: null, window: currentWindow });
-  const types = useMemo(() => [inspection.type], [inspection.type]);
   const { calendar, availabilityStatus, recheckDate } = useAvailableDates({
     agency,
     permitId: inspection.permitId,
-    types,
+    types: [inspection.type],
   });
   const availability = getRescheduleAvailability(inspection, calendar.now);
 

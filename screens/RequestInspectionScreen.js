@@ -108,7 +108,13 @@ function RequestForm({ projectGraph, params, navigation }) {
       {form.permit ? (
         <RequestFields form={form} permits={permits} isSubmitting={submission.isPending} />
       ) : (
-        <PermitChoices permits={permits} onSelect={form.changePermit} />
+        <PermitChoices
+          permits={permits}
+          inspections={projectGraph.inspections}
+          agency={agency}
+          now={form.calendar.now}
+          onSelect={form.changePermit}
+        />
       )}
     </Screen>
   );

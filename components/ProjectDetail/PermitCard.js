@@ -7,7 +7,9 @@ import {
   getPermitExpiry,
   getPermitProgress,
   getPermitStatusDisplay,
+  isPermitBookable,
 } from "../../utils/permitProgress";
+import { formatTypeList } from "../../utils/projectOverview";
 import PermitStatusBadge from "../Permit/PermitStatusBadge";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
@@ -16,7 +18,10 @@ import CardLinkRow from "../ui/CardLinkRow";
 import TitleRow from "../ui/TitleRow";
 
 function getProgressLabel(permit, inspections) {
-  const { passedTypes, requiredCount } = getPermitProgress(permit, inspections);
+  const { passedTypes, requiredCount, unbookedTypes } = getPermitProgress(permit, inspections);
+  if (isPermitBookable(permit) && unbookedTypes.length > 0) {
+    return `${passedTypes.length} of ${requiredCount} passed · To book: ${formatTypeList(unbookedTypes)}`;
+  }
   if (requiredCount > 0) return `${passedTypes.length} of ${requiredCount} inspections passed`;
   const { length } = inspections;
   return length > 0 ? pluralize("inspection", length, true) : "No inspections yet";

@@ -1,13 +1,11 @@
-import { getPermitStatusDisplay, isPermitBookable } from "../../utils/permitProgress";
-import PermitStatusBadge from "../Permit/PermitStatusBadge";
-import AppText from "../ui/AppText";
-import Card from "../ui/Card";
+import { isPermitBookable } from "../../utils/permitProgress";
+import { listPermitInspections } from "../../utils/projectOverview";
+import PermitCard from "../ProjectDetail/PermitCard";
 import Notice from "../ui/Notice";
 import SectionTitle from "../ui/SectionTitle";
-import TitleRow from "../ui/TitleRow";
 
 /** First step of a request on a project that has no single bookable permit. */
-export default function PermitChoices({ permits, onSelect }) {
+export default function PermitChoices({ permits, inspections, agency, now, onSelect }) {
   return (
     <>
       {!permits.some(isPermitBookable) && (
@@ -19,18 +17,14 @@ export default function PermitChoices({ permits, onSelect }) {
       )}
       <SectionTitle title="Which permit?" />
       {permits.map((permit) => (
-        <Card
+        <PermitCard
           key={permit.id}
-          accessibilityLabel={`${permit.number}, ${permit.type}, ${getPermitStatusDisplay(permit).label}`}
+          permit={permit}
+          inspections={listPermitInspections(permit, inspections)}
+          agency={agency}
+          now={now}
           onPress={() => onSelect(permit.id)}
-        >
-          <TitleRow title={permit.type} color={isPermitBookable(permit) ? "text" : "textSecondary"}>
-            <PermitStatusBadge permit={permit} />
-          </TitleRow>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {[permit.number, permit.description].filter(Boolean).join(" · ")}
-          </AppText>
-        </Card>
+        />
       ))}
     </>
   );

@@ -5,6 +5,7 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
+const CHECK_SIZE = 16;
 const MENU_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 /**
@@ -30,8 +31,14 @@ export default function Chip({
       style={styles.target}
       {...touchableProps}
     >
-      <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        {isSelected && !hasMenu && <Icon name="checkmark" size={16} color={color} />}
+      <View
+        style={[
+          styles.pill,
+          isSelected && styles.selectedPill,
+          !hasMenu && (isSelected ? styles.checkedPill : styles.uncheckedPill),
+        ]}
+      >
+        {isSelected && !hasMenu && <Icon name="checkmark" size={CHECK_SIZE} color={color} />}
         <AppText
           variant="label"
           color={color}
@@ -60,6 +67,9 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderRadius: 18,
     backgroundColor: colors.card,
   },
+  // Both have the same width, so that a selection moves no other chip.
+  checkedPill: { paddingHorizontal: spacing.sm },
+  uncheckedPill: { paddingHorizontal: spacing.sm + (CHECK_SIZE + spacing.xs) / 2 },
   selectedPill: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { getButton, press } from "../support/controls";
 import {
   buildAgency,
   buildAgencyLink,
@@ -8,7 +9,7 @@ import {
   buildUser,
 } from "../support/entities";
 import { buildCompleted } from "../support/inspectionBuilders";
-import { createDatesHandler, getButton, openScreen, press } from "../support/inspectionScreens";
+import { createDatesHandler, openScreen } from "../support/openScreen";
 
 const DATES_ROUTE = "GET /permits/permit-1/available-dates";
 
@@ -51,6 +52,12 @@ describe("dates", () => {
     await press("radio", "Wed, Mar 4, Full");
 
     expect(screen.getByText(/Wed, Mar 4 is fully booked/)).toBeVisible();
+  });
+
+  test("a full day is marked before a type is chosen", async () => {
+    await openForm({ handlers: { [DATES_ROUTE]: createDatesHandler(["2026-03-05"]) } });
+
+    expect(await screen.findByRole("radio", { name: "Wed, Mar 4, Full" })).toBeVisible();
   });
 
   test("available dates are still shown after a restart without signal", async () => {
@@ -171,9 +178,22 @@ describe("permits", () => {
     });
     await openForm({ permits: [buildPermit(), electrical] });
 
-    await press("button", /^ELE-7/);
+    await press("button", /ELE-7/);
 
     expect(screen.getByRole("checkbox")).toHaveAccessibleName("Rough-in");
+  });
+
+  test("the permits to pick from show their holds and what is left to book", async () => {
+    const electrical = buildPermit({
+      id: "permit-2",
+      number: "ELE-7",
+      requiredInspectionTypes: ["Rough-in"],
+      holds: [{ name: "Fees due", message: null, isBlocking: true }],
+    });
+
+    await openForm({ permits: [buildPermit(), electrical] });
+
+    expect(getButton(/ELE-7/)).toHaveAccessibleName(/Hold: Fees due, .*To book: Rough-in/);
   });
 
   test("a permit that is not issued is refused in the agency's words", async () => {
