@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 
 import { COLLECTIONS } from "../../api/collections";
-import { syncChanges } from "../../context/store/thunks/sync";
 import { createSessionThunk } from "../../context/store/userSession";
 import { readEntities } from "../../database/entities";
+import { syncChanges } from "../support/launchApp";
 import { auditRequest, findDoubleBookings } from "./bookingAudit";
 import { findDisplayedMessage } from "./messageOperations";
 import { listAgencyRecords } from "./scenario";

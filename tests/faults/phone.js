@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import { saveCredentials } from "../../context/store/credentials";
 import { listRows } from "../../context/store/entityTable";
-import { syncChanges } from "../../context/store/thunks/sync";
 import { createFakePushGateway } from "../../dev/gateways/createFakePushGateway";
 import { createFakePhotos } from "../support/fakes/createFakePhotos";
 import { createFakeSqlite } from "../support/fakes/createFakeSqlite";
@@ -11,7 +10,7 @@ import {
   createFakeConnectivity,
   createFakeTokenStorage,
 } from "../support/fakes/deviceState";
-import { launchApp } from "../support/launchApp";
+import { launchApp, syncChanges } from "../support/launchApp";
 import { startApiProxy } from "./apiProxy";
 
 /**

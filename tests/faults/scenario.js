@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { syncChanges } from "../../context/store/thunks/sync";
+import { syncChanges } from "../support/launchApp";
 import { startPhone } from "./phone";
 
 // One books from a calendar and one is request-only. Both have inspector messaging.

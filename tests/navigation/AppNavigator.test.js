@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { findHeading } from "../support/controls";
 import { createFakeServices } from "../support/createFakeServices";
 import { buildAccount, buildInspection, buildMessage, NOW } from "../support/entities";
 import { renderApp } from "../support/renderApp";
@@ -7,7 +8,6 @@ import { THREAD_ROUTE, typeMessage } from "../support/renderThread";
 
 const account = buildAccount({ inspections: [buildInspection()], messages: [buildMessage()] });
 const createOfflineServices = () => createFakeServices({ now: NOW, isOnline: false });
-const findHeading = (name) => screen.findByRole("heading", { name });
 
 test("the Messages tab carries the unread count", async () => {
   await renderApp({ account });

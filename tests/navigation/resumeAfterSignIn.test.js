@@ -1,17 +1,16 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { signIn, signOut } from "../../context/store/thunks/session";
+import { findHeading } from "../support/controls";
 import { createFakeServices } from "../support/createFakeServices";
 import { buildAccount, buildInspection, NOW } from "../support/entities";
 import { createSyncResponse, startFakeServer } from "../support/fakeServer";
 import { renderApp } from "../support/renderApp";
-import { TOKENS } from "../support/storedSession";
+import { SIGN_IN_FORM, TOKENS } from "../support/storedSession";
 
 const INSPECTION_URL = "greentag://inspections/inspection-1";
-const SIGN_IN_FORM = { email: "sam@example.com", code: "123456" };
 
 const account = buildAccount({ inspections: [buildInspection()] });
-const findHeading = (name) => screen.findByRole("heading", { name });
 
 async function renderSignedOut({ initialUrl = null, hasAgencyLinks = true } = {}) {
   const { apiUrl } = await startFakeServer({

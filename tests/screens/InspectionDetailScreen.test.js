@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { getButton, press, queryButton } from "../support/controls";
 import { buildAgencyLink, buildInspection } from "../support/entities";
 import { createErrorResponse } from "../support/fakeServer";
 import {
@@ -8,7 +9,7 @@ import {
   buildRefused,
   buildScheduled,
 } from "../support/inspectionBuilders";
-import { getButton, openScreen, press, queryButton } from "../support/inspectionScreens";
+import { openScreen } from "../support/openScreen";
 
 const PARAMS = { inspectionId: "inspection-1" };
 const CANCEL_ROUTE = "POST /inspections/inspection-1/cancel";
@@ -35,7 +36,9 @@ describe("a booking", () => {
 
     expect(getButton("Reschedule")).toBeVisible();
     expect(getButton("Cancel inspection")).toBeVisible();
-    expect(screen.getByText("You can reschedule or cancel until Thu, Mar 5, 8:00 AM PST.")).toBeVisible();
+    expect(
+      screen.getByText("You can reschedule or cancel until Thu, Mar 5, 8:00 AM PST."),
+    ).toBeVisible();
   });
 
   test("inside the cutoff hides both, says when they closed and offers Call", async () => {

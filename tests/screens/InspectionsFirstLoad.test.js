@@ -1,22 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
-import { signIn } from "../../context/store/thunks/session";
-import { buildAccount, buildInspection, buildUser } from "../support/entities";
-import { createErrorResponse, createSyncResponse, startFakeServer } from "../support/fakeServer";
-import { press } from "../support/inspectionScreens";
-import { renderApp } from "../support/renderApp";
-import { TOKENS } from "../support/storedSession";
+import { press } from "../support/controls";
+import { buildAccount, buildInspection } from "../support/entities";
+import { createErrorResponse, createSyncResponse } from "../support/fakeServer";
+import { signInOnNewPhone } from "../support/openScreen";
 
 const DETAIL_PARAMS = { inspectionId: "inspection-1" };
 
 async function openBeforeFirstSync(route, params, handleSync) {
-  const server = await startFakeServer({
-    "POST /auth/session": () => ({ body: { ...TOKENS, user: buildUser(), hasAgencyLinks: true } }),
-    "GET /sync": handleSync,
-  });
-  const app = await renderApp({ apiUrl: server.apiUrl });
-  await app.dispatch(signIn({ email: "sam@example.com", code: "123456" }));
-  await app.navigate(route, params);
+  const { navigate, server } = await signInOnNewPhone(handleSync);
+  await navigate(route, params);
   return server;
 }
 

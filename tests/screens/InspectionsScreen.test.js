@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 
+import { getButton, press } from "../support/controls";
 import {
   buildAgency,
   buildAgencyLink,
@@ -13,7 +14,7 @@ import {
   buildRefused,
   buildScheduled,
 } from "../support/inspectionBuilders";
-import { getButton, openScreen, press } from "../support/inspectionScreens";
+import { openScreen } from "../support/openScreen";
 
 const openTab = (options) => openScreen("Inspections", undefined, options);
 const getList = () => within(screen.getByTestId("inspection-list"));

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
-import { syncChanges } from "../../context/store/thunks/sync";
+import { press } from "../support/controls";
 import {
   buildAccount,
   buildAgency,
@@ -10,16 +10,12 @@ import {
   buildUser,
 } from "../support/entities";
 import { createErrorResponse, createSyncResponse, startFakeServer } from "../support/fakeServer";
+import { syncChanges } from "../support/launchApp";
 import { renderApp } from "../support/renderApp";
 
 const ALDER = buildAgency();
 const MARLOW = buildAgency({ id: "agency-2", name: "Marlow County", jurisdiction: "Oregon" });
 const NEW_ACCOUNT = { users: [buildUser()] };
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function renderLinkAgencies(account, handlers) {
   const server = await startFakeServer({
@@ -49,7 +45,7 @@ test("a failed load can be retried", async () => {
   await screen.findByText("Couldn’t load agencies");
 
   server.handlers["GET /agencies"] = () => ({ body: { agencies: [MARLOW] } });
-  await pressButton("Try again");
+  await press("button", "Try again");
 
   expect(await screen.findByText("Marlow County")).toBeOnTheScreen();
 });
@@ -83,7 +79,7 @@ test("a linked agency moves to the linked list, as importing", async () => {
   });
   services.agencySignIn.open.mockResolvedValue({ code: "code-1", state: "state-1" });
 
-  await pressButton(/^Link City of Alder/);
+  await press("button", /^Link City of Alder/);
 
   expect(await screen.findByText("Importing")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /^Link City of Alder/ })).toBeNull();
@@ -102,7 +98,7 @@ test("a refused agency sign-in shows its error on that agency", async () => {
   const { services } = await renderLinkAgencies(NEW_ACCOUNT);
   services.agencySignIn.open.mockResolvedValue({ error: "access_denied" });
 
-  await pressButton(/^Link Marlow County/);
+  await press("button", /^Link Marlow County/);
 
   await screen.findByText(/didn’t go through/);
   expect(screen.getByRole("button", { name: /^Link Marlow/ })).toHaveTextContent(/go through/);
@@ -112,7 +108,7 @@ test("unlinking warns of drafts and then removes the agency", async () => {
   const draft = buildInspection({ status: "draft", syncState: "pending" });
   const { services } = await renderLinkAgencies(buildAccount({ drafts: [draft] }));
 
-  await pressButton("Unlink City of Alder");
+  await press("button", "Unlink City of Alder");
 
   expect(await screen.findByText("No agencies linked yet")).toBeOnTheScreen();
   expect(services.confirmAction.mock.calls[0][0].message).toMatch(/1 draft.*still stand/);
@@ -122,7 +118,7 @@ test("a declined confirmation keeps the link", async () => {
   const { server, services } = await renderLinkAgencies(buildAccount());
   services.confirmAction.mockResolvedValue(false);
 
-  await pressButton("Unlink City of Alder");
+  await press("button", "Unlink City of Alder");
 
   await waitFor(() => expect(services.confirmAction).toHaveBeenCalled());
   expect(server.getRequests("DELETE /agency-links/link-1")).toEqual([]);

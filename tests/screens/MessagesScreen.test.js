@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
 import { saveCredentials } from "../../context/store/credentials";
+import { pressButton } from "../support/controls";
 import { createFakeServices } from "../support/createFakeServices";
 import {
   buildAccount,
@@ -53,7 +54,6 @@ function buildJobs(addresses) {
 }
 
 const listRows = () => screen.getAllByRole("button", { name: /^Dana Whitfield/ });
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
 test("a row shows its unread count, last message and time in the agency's zone", async () => {
   await renderMessages({

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { getButton, press, queryButton } from "../support/controls";
 import { buildInspection, buildPermit } from "../support/entities";
 import {
   buildCompleted,
@@ -7,7 +8,7 @@ import {
   buildRefused,
   buildScheduled,
 } from "../support/inspectionBuilders";
-import { getButton, openScreen, press, queryButton } from "../support/inspectionScreens";
+import { openScreen } from "../support/openScreen";
 
 const INSPECTIONS = [
   buildCompleted({ id: "passed", type: "Foundation", completedAt: "2026-02-10T10:00:00-08:00" }),

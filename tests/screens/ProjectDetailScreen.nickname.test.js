@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
+import { press } from "../support/controls";
 import { buildAccount, buildProject } from "../support/entities";
 import { renderApp } from "../support/renderApp";
 
@@ -15,14 +16,10 @@ async function typeNickname(text, project) {
   return app;
 }
 
-async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole("button", { name })));
-}
-
 test("a nickname saved offline becomes the title, above the address", async () => {
   await typeNickname("  Garcia kitchen ");
 
-  await pressButton("Save");
+  await press("button", "Save");
 
   expect(await screen.findByRole("heading", { name: "Garcia kitchen" })).toBeOnTheScreen();
   expect(screen.getByText("412 Maple Ave")).toBeOnTheScreen();
@@ -30,7 +27,7 @@ test("a nickname saved offline becomes the title, above the address", async () =
 
 test("a nickname survives a restart and is found by the Projects search", async () => {
   const app = await typeNickname("Garcia kitchen");
-  await pressButton("Save");
+  await press("button", "Save");
 
   await app.restart();
   fireEvent.changeText(screen.getByRole("searchbox"), "garcia");
@@ -41,7 +38,7 @@ test("a nickname survives a restart and is found by the Projects search", async 
 test("an empty nickname restores the address as the title", async () => {
   await typeNickname("", { nickname: "Garcia kitchen" });
 
-  await pressButton("Save");
+  await press("button", "Save");
 
   expect(await screen.findByRole("heading", { name: "412 Maple Ave" })).toBeOnTheScreen();
 });
@@ -57,7 +54,7 @@ test("closing the sheet keeps the typed text unless the user confirms", async ()
   const { services } = await typeNickname("Garcia kitchen");
   services.confirmAction.mockResolvedValue(false);
 
-  await pressButton("Close");
+  await press("button", "Close");
 
   expect(screen.getByLabelText("Nickname")).toHaveDisplayValue("Garcia kitchen");
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
+import { pressButton } from "../support/controls";
 import {
   buildAccount,
   buildAgency,
@@ -26,7 +27,6 @@ function renderProject({ section, apiUrl, ...rows } = {}) {
 }
 
 const getSelectedTab = () => screen.getByRole("tab", { selected: true });
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
 describe("sections", () => {
   test("swipes move from Overview to Messages in order", async () => {

@@ -1,26 +1,14 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { signIn } from "../../context/store/thunks/session";
 import { createFakeServices } from "../support/createFakeServices";
 import { buildAccount, buildAgencyLink, buildUser } from "../support/entities";
 import { createErrorResponse, createSyncResponse, startFakeServer } from "../support/fakeServer";
+import { signInOnNewPhone } from "../support/openScreen";
 import { renderApp } from "../support/renderApp";
-import { TOKENS } from "../support/storedSession";
 
 const failRequest = () => createErrorResponse(500, "server_error");
 const buildLinkedAccount = (link, overrides) =>
   buildAccount({ agencyLinks: [buildAgencyLink(link)], ...overrides });
-
-/** Signs in on a phone with an empty cache, whose first sync gets handleSync's response. */
-async function signInOnNewPhone(handleSync) {
-  const server = await startFakeServer({
-    "POST /auth/session": () => ({ body: { ...TOKENS, user: buildUser(), hasAgencyLinks: true } }),
-    "GET /sync": handleSync,
-  });
-  const app = await renderApp({ apiUrl: server.apiUrl });
-  await app.dispatch(signIn({ email: "sam@example.com", code: "123456" }));
-  return server;
-}
 
 test("the first load shows skeletons", async () => {
   await signInOnNewPhone(() => new Promise(() => {}));
@@ -30,7 +18,7 @@ test("the first load shows skeletons", async () => {
 });
 
 test("a failed first load can be retried", async () => {
-  const server = await signInOnNewPhone(failRequest);
+  const { server } = await signInOnNewPhone(failRequest);
   await screen.findByText("Couldn’t load your projects");
 
   server.handlers["GET /sync"] = () => createSyncResponse({ changes: buildAccount() });

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { selectDrafts, selectOutboxItems } from "../../context/store/selectors/outbox";
+import { getButton, press } from "../support/controls";
 import { buildInspection } from "../support/entities";
 import { buildFailed, buildRefused } from "../support/inspectionBuilders";
-import { createDatesHandler, getButton, openScreen, press } from "../support/inspectionScreens";
+import { createDatesHandler, openScreen } from "../support/openScreen";
 
 const PROJECT = { projectId: "project-1" };
 const INSPECTION = { inspectionId: "inspection-1" };

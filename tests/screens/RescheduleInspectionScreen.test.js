@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { getButton, press } from "../support/controls";
 import { createErrorResponse } from "../support/fakeServer";
 import { buildScheduled } from "../support/inspectionBuilders";
-import { getButton, openScreen, press } from "../support/inspectionScreens";
+import { openScreen } from "../support/openScreen";
 
 const PARAMS = { inspectionId: "inspection-1" };
 const RESCHEDULE_ROUTE = "POST /inspections/inspection-1/reschedule";

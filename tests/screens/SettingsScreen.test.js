@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
+import { pressButton } from "../support/controls";
 import { createFakeServices } from "../support/createFakeServices";
 import { buildAccount, buildAgencyLink, buildInspection, buildUser } from "../support/entities";
 import { startFakeServer } from "../support/fakeServer";
 import { renderApp } from "../support/renderApp";
 
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 const renderSettings = (options) =>
   renderApp({ account: buildAccount(), route: ROUTES.SETTINGS, ...options });
 

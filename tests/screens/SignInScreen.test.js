@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { pressButton } from "../support/controls";
 import { buildAccount, buildUser } from "../support/entities";
 import { createErrorResponse, startFakeServer } from "../support/fakeServer";
 import { holdTimers } from "../support/heldTimers";
@@ -10,8 +11,6 @@ const createSessionResponse = (hasAgencyLinks) => ({
   status: 201,
   body: { ...TOKENS, user: buildUser(), hasAgencyLinks },
 });
-
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
 async function openSheet(handlers) {
   const server = await startFakeServer({

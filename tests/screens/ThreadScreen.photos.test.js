@@ -1,14 +1,15 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { press } from "../support/controls";
 import { buildMessage } from "../support/entities";
 import { startFakeServer } from "../support/fakeServer";
-import { pressButton, renderThread, THREAD_ROUTE, typeMessage } from "../support/renderThread";
+import { renderThread, THREAD_ROUTE, typeMessage } from "../support/renderThread";
 
 const ATTACHMENTS = ["a1", "a2"].map((id) => ({ id, width: 400, height: 300 }));
 
 async function addPhotos(sourceLabel) {
-  await pressButton("Add photos");
-  await pressButton(sourceLabel);
+  await press("button", "Add photos");
+  await press("button", sourceLabel);
 }
 
 const listRemoveButtons = () => screen.queryAllByRole("button", { name: /^Remove photo/ });
@@ -16,7 +17,7 @@ const listRemoveButtons = () => screen.queryAllByRole("button", { name: /^Remove
 test("a photo without text is queued offline and still shows after a restart", async () => {
   const app = await renderThread();
   await addPhotos("Take photo");
-  await pressButton("Send");
+  await press("button", "Send");
 
   await app.restart(THREAD_ROUTE);
 
@@ -45,7 +46,7 @@ test("removing a photo from the draft deletes its file", async () => {
   const { services } = await renderThread();
   await addPhotos("Photo library");
 
-  await pressButton("Remove photo 1");
+  await press("button", "Remove photo 1");
 
   expect(listRemoveButtons()).toEqual([]);
   expect(services.photos.storedIds.size).toBe(0);
@@ -98,11 +99,11 @@ test("a received photo is requested with the bearer token", async () => {
 test("the viewer opens on the pressed photo, pages and closes", async () => {
   await renderThread({ messages: [buildMessage({ attachments: ATTACHMENTS })] });
 
-  await pressButton("Open photo 2 of 2");
-  await pressButton("Previous photo");
+  await press("button", "Open photo 2 of 2");
+  await press("button", "Previous photo");
   expect(screen.getByText("Photo 1 of 2")).toBeOnTheScreen();
 
-  await pressButton("Close photo");
+  await press("button", "Close photo");
   expect(screen.queryByText("Photo 1 of 2")).toBeNull();
 });
 

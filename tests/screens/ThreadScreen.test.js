@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
 import { selectUnreadCount } from "../../context/store/selectors/messages";
+import { press } from "../support/controls";
 import {
   buildAccount,
   buildAgency,
@@ -13,7 +14,7 @@ import {
 } from "../support/entities";
 import { createErrorResponse, startFakeServer } from "../support/fakeServer";
 import { renderApp } from "../support/renderApp";
-import { pressButton, renderThread, THREAD_ROUTE, typeMessage } from "../support/renderThread";
+import { renderThread, THREAD_ROUTE, typeMessage } from "../support/renderThread";
 
 const SEND_ROUTE = "POST /threads/thread-1/messages";
 
@@ -74,7 +75,7 @@ describe("sending", () => {
     const { services } = await renderThread({}, { apiUrl, isOnline: false });
 
     typeMessage("Café’s <script> 👷\nsecond line");
-    await pressButton("Send");
+    await press("button", "Send");
     expect(await screen.findByText(/Sending…$/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
 
@@ -102,7 +103,7 @@ describe("sending", () => {
     await renderThread({ messages: [failedMessage] }, { apiUrl });
     expect(screen.getByText("Record is locked.")).toBeOnTheScreen();
 
-    await pressButton("Retry");
+    await press("button", "Retry");
 
     expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
   });
@@ -113,10 +114,10 @@ describe("sending", () => {
     });
     await renderThread({}, { apiUrl });
     typeMessage("Ready");
-    await pressButton("Send");
+    await press("button", "Send");
     await screen.findByText(/doesn’t take messages in the app/);
 
-    await pressButton("Delete unsent message");
+    await press("button", "Delete unsent message");
 
     expect(await screen.findByText("No messages yet")).toBeOnTheScreen();
   });
@@ -147,7 +148,7 @@ describe("drafts", () => {
   test("typed text survives leaving the thread and a restart", async () => {
     const app = await renderThread();
     typeMessage("Half a thought");
-    await pressButton("Back");
+    await press("button", "Back");
 
     await app.restart(THREAD_ROUTE);
 
@@ -197,7 +198,7 @@ describe("recipient", () => {
   test("the call button dials the agency for an inspector without a phone", async () => {
     const { services } = await renderThread();
 
-    await pressButton("Call City of Alder");
+    await press("button", "Call City of Alder");
 
     expect(services.linking.openURL).toHaveBeenCalledWith("tel:5550100100");
   });

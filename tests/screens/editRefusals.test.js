@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
+import { press } from "../support/controls";
 import { createErrorResponse } from "../support/fakeServer";
 import { buildFailed } from "../support/inspectionBuilders";
-import { openScreen, press } from "../support/inspectionScreens";
+import { openScreen } from "../support/openScreen";
 
 const PROJECT_PARAMS = { projectId: "project-1" };
 const NICKNAME_MESSAGE = /^The nickname “Garcia kitchen” wasn’t saved\. Your sign-in/;

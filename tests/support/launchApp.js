@@ -1,6 +1,8 @@
 import { getStore } from "../../context/store";
 import { startStore } from "../../context/store/lifecycle";
 import { selectIsCacheLoaded, selectSessionStatus } from "../../context/store/selectors/session";
+import { runSync } from "../../context/store/thunks/sync";
+import { createSessionThunk } from "../../context/store/userSession";
 
 /** Resolves with the first truthy value of `selectValue` on the state of `store`. */
 export function waitForState(store, selectValue) {
@@ -21,6 +23,11 @@ export function waitForState(store, selectValue) {
 /** Whether the app has started: its whole cache is loaded, or nobody is signed in. */
 export function selectHasStarted(state) {
   return selectIsCacheLoaded(state) || selectSessionStatus(state) === "signed_out";
+}
+
+/** Returns a thunk that syncs once, as the app's listeners do. */
+export function syncChanges() {
+  return createSessionThunk(runSync);
 }
 
 /** Acts as the end of the app's process: requests are aborted and only storage remains. */

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
 import { buildAccount } from "./entities";
@@ -9,10 +9,6 @@ export const THREAD_ROUTE = { route: ROUTES.THREAD, params: { threadId: "thread-
 /** Opens the default thread of an account with rows; options go to renderApp. */
 export function renderThread(rows, options) {
   return renderApp({ account: buildAccount(rows), ...THREAD_ROUTE, ...options });
-}
-
-export async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole("button", { name })));
 }
 
 export function typeMessage(text) {

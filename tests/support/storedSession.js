@@ -10,6 +10,7 @@ export function buildAccessToken(name, expiresAt = "2100-01-01T00:00:00Z") {
   return `header.${Buffer.from(claims).toString("base64url")}.signature`;
 }
 
+export const SIGN_IN_FORM = { email: "sam@example.com", code: "123456" };
 export const TOKENS = { accessToken: buildAccessToken("first"), refreshToken: "refresh-1" };
 
 /**

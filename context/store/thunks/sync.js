@@ -5,7 +5,6 @@ import { cachePatched } from "../actions";
 import { getRow } from "../entityTable";
 import { ignoreError } from "../promises";
 import { syncFailed, syncStarted, syncSucceeded } from "../slices/sync";
-import { createSessionThunk } from "../userSession";
 import { displayPendingNotifications } from "./notifications";
 
 export function getTimestamp({ clock }) {
@@ -51,13 +50,9 @@ async function syncAllPages(context) {
   await displayPendingNotifications(context);
 }
 
+/** Brings the cache up to date. Concurrent calls share one run. */
 export function runSync(context) {
   return context.session.coalesceSync(() => syncAllPages(context));
-}
-
-/** Brings the cache up to date. Concurrent calls share one run. */
-export function syncChanges() {
-  return createSessionThunk(runSync);
 }
 
 /**

@@ -2,12 +2,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { findButton, findHeading, queryButton } from "../../support/controls";
+
+export { findButton, findHeading, queryButton };
+
 /** React Navigation gives the items of its tab bar another role on each platform. */
 export const TAB_BAR_ROLE = Platform.select({ ios: "button", android: "tab" });
-
-export const findHeading = (name) => screen.findByRole("heading", { name });
-export const findButton = (name) => screen.findByRole("button", { name });
-export const queryButton = (name) => screen.queryByRole("button", { name });
 
 /** Presses the control with role and name, once it is shown and enabled. */
 export async function press(role, name, scope = screen) {

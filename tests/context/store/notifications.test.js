@@ -10,7 +10,7 @@ import {
 } from "../../support/entities";
 import { createSyncResponse } from "../../support/fakeServer";
 import { waitUntil } from "../../support/heldTimers";
-import { TOKENS } from "../../support/storedSession";
+import { SIGN_IN_FORM, TOKENS } from "../../support/storedSession";
 import { acceptRequest, REQUEST, startSignedInApp, syncPage } from "./support";
 
 const RESULT_PAGE = { changes: { notifications: [buildNotification()] } };
@@ -34,7 +34,7 @@ test("the first sync displays nothing", async () => {
   await setup.app.dispatch(signOut());
   setup.server.handlers["GET /sync"] = () => createSyncResponse(RESULT_PAGE);
 
-  await setup.app.dispatch(signIn({ email: "sam@example.com", code: "123456" }));
+  await setup.app.dispatch(signIn(SIGN_IN_FORM));
   await syncPage(setup, RESULT_PAGE);
 
   expect(setup.services.pushGateway.displayed).toEqual([]);

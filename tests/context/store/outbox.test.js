@@ -5,10 +5,10 @@ import { selectOutboxItems } from "../../../context/store/selectors/outbox";
 import { selectIsOnline } from "../../../context/store/selectors/session";
 import { submitInspectionRequests } from "../../../context/store/thunks/inspectionRequests";
 import { cancelInspection, rescheduleInspection } from "../../../context/store/thunks/inspections";
-import { syncChanges } from "../../../context/store/thunks/sync";
 import { buildInspection, buildPermit } from "../../support/entities";
 import { createErrorResponse, createSyncResponse, DROP_CONNECTION } from "../../support/fakeServer";
 import { holdTimers, waitUntil } from "../../support/heldTimers";
+import { syncChanges } from "../../support/launchApp";
 import { acceptRequest, REQUEST, selectIsOutboxEmpty, startSignedInApp } from "./support";
 
 const ROUTE = "POST /inspections";

@@ -14,14 +14,13 @@ import {
   submitInspectionRequests,
 } from "../../../context/store/thunks/inspectionRequests";
 import { deleteAccount, signIn, signOut } from "../../../context/store/thunks/session";
-import { syncChanges } from "../../../context/store/thunks/sync";
 import { buildAgency, buildAgencyLink, buildProject, buildUser } from "../../support/entities";
 import { createErrorResponse, createSyncResponse, DROP_CONNECTION } from "../../support/fakeServer";
-import { buildAccessToken, TOKENS } from "../../support/storedSession";
+import { syncChanges } from "../../support/launchApp";
+import { buildAccessToken, SIGN_IN_FORM, TOKENS } from "../../support/storedSession";
 import { acceptRequest, REQUEST, selectIsOutboxEmpty, startSignedInApp } from "./support";
 
 const NEW_TOKENS = { accessToken: buildAccessToken("second"), refreshToken: "refresh-2" };
-const SIGN_IN_FORM = { email: "sam@example.com", code: "123456" };
 const rejectToken = () => createErrorResponse(401, "unauthorized");
 
 function requireNewToken(handler) {

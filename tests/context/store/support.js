@@ -1,8 +1,8 @@
 import { selectOutboxItems } from "../../../context/store/selectors/outbox";
-import { syncChanges } from "../../../context/store/thunks/sync";
 import { createFakeServices } from "../../support/createFakeServices";
 import { buildAccount, buildInspection, buildMessage, NOW } from "../../support/entities";
 import { createSyncResponse, startFakeServer } from "../../support/fakeServer";
+import { syncChanges } from "../../support/launchApp";
 import { startApp } from "../../support/startApp";
 import { seedSession } from "../../support/storedSession";
 

@@ -1,18 +1,8 @@
-/** Steps shared by the tests of the inspection screens. */
-import { act, fireEvent, screen } from "@testing-library/react-native";
-
-import { buildAccount, NOW } from "./entities";
+import { signIn } from "../../context/store/thunks/session";
+import { buildAccount, buildUser, NOW } from "./entities";
 import { startFakeServer } from "./fakeServer";
 import { renderApp } from "./renderApp";
-
-export const getButton = (name) => screen.getByRole("button", { name });
-export const queryButton = (name) => screen.queryByRole("button", { name });
-
-/** Presses the control with role and name, once it is shown. */
-export async function press(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
+import { SIGN_IN_FORM, TOKENS } from "./storedSession";
 
 /** Returns a handler of GET /permits/:id/available-dates. */
 export const createDatesHandler = (dates) => () => ({ body: { dates, fetchedAt: NOW } });
@@ -25,5 +15,16 @@ export async function openScreen(route, params, { handlers, now = NOW, ...rows }
   const server = handlers && (await startFakeServer(handlers));
   const connection = server ? { apiUrl: server.apiUrl } : {};
   const app = await renderApp({ account: buildAccount(rows), route, params, now, ...connection });
+  return { ...app, server };
+}
+
+/** Signs in on a phone with an empty cache, whose syncs get handleSync's response. */
+export async function signInOnNewPhone(handleSync) {
+  const server = await startFakeServer({
+    "POST /auth/session": () => ({ body: { ...TOKENS, user: buildUser(), hasAgencyLinks: true } }),
+    "GET /sync": handleSync,
+  });
+  const app = await renderApp({ apiUrl: server.apiUrl });
+  await app.dispatch(signIn(SIGN_IN_FORM));
   return { ...app, server };
 }
