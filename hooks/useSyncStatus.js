@@ -13,7 +13,7 @@ import { useNow } from "./useNow";
 
 /**
  * Returns a list's sync state. isFirstLoad is true until an empty list can be trusted. syncError
- * is the `{ code }` of the last sync's failure, or null. refresh also polls the agencies.
+ * is the `{ code }` of the last sync's failure, or null. refreshData also polls the agencies.
  */
 export function useSyncStatus() {
   const dispatch = useDispatch();
@@ -31,6 +31,6 @@ export function useSyncStatus() {
     isFirstLoad: !isDataComplete,
     syncError: errorCode ? { code: errorCode } : null,
     isRefreshing: isPending,
-    refresh: run,
+    refreshData: run,
   };
 }

@@ -43,7 +43,7 @@ export function useThread(threadId) {
   const [error, setError] = useState(null);
   useThreadVisibility(threadId, setError);
 
-  const retry = useCallback(
+  const retrySend = useCallback(
     (message) => {
       setError(null);
       dispatch(retryMessage(message.id)).catch(setError);
@@ -51,7 +51,7 @@ export function useThread(threadId) {
     [dispatch],
   );
 
-  const discard = useCallback(
+  const confirmDeletion = useCallback(
     async (message) => {
       const isConfirmed = await confirmAction({
         title: "Delete this message?",
@@ -72,7 +72,7 @@ export function useThread(threadId) {
     isWritable: Boolean(threadGraph) && isThreadWritable(threadGraph),
     link,
     errorMessage: error && getErrorMessage(error),
-    retry,
-    discard,
+    retrySend,
+    confirmDeletion,
   };
 }

@@ -28,7 +28,7 @@ function InspectionDetail({ graph, batchIds, navigation }) {
   const { inspection, permit, project, agency, link } = graph;
   const detail = useInspectionDetail(graph, batchIds);
   const actions = useInspectionActions(graph);
-  const { isRefreshing, refresh } = useSyncStatus();
+  const { isRefreshing, refreshData } = useSyncStatus();
   const callPhone = usePhoneCall();
   const handleCall = () => callPhone(agency.phone);
   const sectionProps = {
@@ -79,7 +79,7 @@ function InspectionDetail({ graph, batchIds, navigation }) {
       isScrollable
       header={header}
       footer={footer}
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshData} />}
     >
       <AgencyLinkNotice agency={agency} link={link} />
       <StatusCard summary={detail.summary} />

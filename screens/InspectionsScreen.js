@@ -124,7 +124,7 @@ export default function InspectionsScreen() {
           />
         }
         refreshing={syncStatus.isRefreshing}
-        onRefresh={syncStatus.refresh}
+        onRefresh={syncStatus.refreshData}
         windowSize={7}
         contentContainerStyle={LIST_CONTENT_STYLE}
         testID="inspection-list"

@@ -62,11 +62,11 @@ export default function MessagesScreen() {
       <ThreadList
         ref={listRef}
         summaries={summaries}
-        isJobShown
+        isProjectShown
         onOpenThread={openThread}
         ListEmptyComponent={emptyState}
         refreshing={syncStatus.isRefreshing}
-        onRefresh={() => Promise.all([reloadThreads(), syncStatus.refresh()])}
+        onRefresh={() => Promise.all([reloadThreads(), syncStatus.refreshData()])}
         contentContainerStyle={styles.list}
       />
       {canStart && !searchText && (

@@ -47,7 +47,7 @@ const GROUPS = [
 function PermitHistory({ history, navigation }) {
   const { permit, project, agency, link, now, today, groups, progress } = history;
   const openInspection = useOpenInspection();
-  const { isRefreshing, refresh } = useSyncStatus();
+  const { isRefreshing, refreshData } = useSyncStatus();
   const [chosenValue, setChosenValue] = useState(null);
   const [isCancelledShown, setIsCancelledShown] = useState(false);
   const tiles = GROUPS.map((group) => ({ ...group, count: groups[group.value].length }));
@@ -84,7 +84,7 @@ function PermitHistory({ history, navigation }) {
       isScrollable
       header={header}
       footer={footer}
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshData} />}
     >
       <AgencyLinkNotice agency={agency} link={link} />
       <PermitNotices permit={permit} agency={agency} now={now} />

@@ -113,7 +113,7 @@ export default function ProjectsScreen({ navigation }) {
         ListHeaderComponent={summaries.length > 0 && !searchText ? ProjectListHeader : null}
         ListEmptyComponent={emptyState}
         refreshing={syncStatus.isRefreshing}
-        onRefresh={syncStatus.refresh}
+        onRefresh={syncStatus.refreshData}
         initialNumToRender={8}
         windowSize={7}
         contentContainerStyle={LIST_CONTENT_STYLE}

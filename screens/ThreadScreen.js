@@ -22,7 +22,7 @@ import { getContactPhone, ROLE_LABELS } from "../utils/threads";
 
 export default function ThreadScreen({ route }) {
   const { threadId } = route.params;
-  const { threadGraph, messages, isWritable, link, errorMessage, retry, discard } =
+  const { threadGraph, messages, isWritable, link, errorMessage, retrySend, confirmDeletion } =
     useThread(threadId);
   const callPhone = usePhoneCall();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -32,7 +32,7 @@ export default function ThreadScreen({ route }) {
     return <MissingRecord title="Messages" noun="conversation" />;
   }
 
-  const { agency, recipient, jobLabel } = threadGraph;
+  const { agency, recipient, projectLabel } = threadGraph;
   const isInspector = recipient.role === "inspector";
   // On a small phone the keyboard leaves no room for both the notice and the messages.
   const isRecordNoticeShown = isInspector && !(isKeyboardVisible && messages.length > 0);
@@ -57,7 +57,7 @@ export default function ThreadScreen({ route }) {
   const header = (
     <DetailHeader
       title={recipient.name}
-      subtitle={`${ROLE_LABELS[recipient.role]} · ${jobLabel}`}
+      subtitle={`${ROLE_LABELS[recipient.role]} · ${projectLabel}`}
       action={
         phone ? (
           <IconButton
@@ -85,8 +85,8 @@ export default function ThreadScreen({ route }) {
           ref={listRef}
           messages={messages}
           threadGraph={threadGraph}
-          onRetry={retry}
-          onDiscard={discard}
+          onRetry={retrySend}
+          onDiscard={confirmDeletion}
         />
       ) : (
         <ScrollView contentContainerStyle={LIST_CONTENT_STYLE}>

@@ -74,7 +74,7 @@ export default function TodayScreen() {
         renderItem={renderRow}
         ListEmptyComponent={<NoRows syncStatus={syncStatus} />}
         refreshing={syncStatus.isRefreshing}
-        onRefresh={syncStatus.refresh}
+        onRefresh={syncStatus.refreshData}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
     </Screen>

@@ -18,7 +18,7 @@ import { EXPIRY_WARNING_DAYS, getPermitExpiry, isPermitBookable } from "./permit
  * @property {string} key
  * @property {string} kind One of ATTENTION_KINDS.
  * @property {string} title
- * @property {string} subtitle Names the job or the agency.
+ * @property {string} subtitle Names the project or the agency.
  * @property {string} message
  * @property {"reinspect" | "rebook" | "edit" | "send" | "call" | "book" | "open" | "relink"} action
  * @property {import("../api/types").Agency} agency

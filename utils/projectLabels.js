@@ -20,7 +20,7 @@ export function getProjectCaption({ project, agency, permits }) {
   return parts.filter(Boolean).join(" · ");
 }
 
-function getWhenLabel({ inspection, date }, agency, today) {
+function getVisitDateLabel({ inspection, date }, agency, today) {
   if (!date) return "No date yet";
   const hasTime = date === today && inspection.status !== "requested";
   const timeLabel = hasTime ? getTimeLabel(inspection, agency) : null;
@@ -28,20 +28,20 @@ function getWhenLabel({ inspection, date }, agency, today) {
 }
 
 /**
- * Returns {when, what, icon, color} for the project's next visit. what gives the status of a visit
- * that is not booked, so that it cannot pass for a booking.
+ * Returns {dateLabel, description, icon, color} for the project's next visit. description gives the
+ * status of a visit that is not booked, so that it cannot pass for a booking.
  */
 export function getNextVisitLabels(summary, today) {
   const visit = getNextVisit(summary, today);
-  if (!visit) return { when: null, what: "Nothing booked", ...CALENDAR_ICON };
+  if (!visit) return { dateLabel: null, description: "Nothing booked", ...CALENDAR_ICON };
 
   const { inspection, date } = visit;
-  const when = getWhenLabel(visit, summary.agency, today);
+  const dateLabel = getVisitDateLabel(visit, summary.agency, today);
   const statusText = `${inspection.type}, ${getStatusDisplay(inspection).label.toLowerCase()}`;
-  if (isUnsent(inspection)) return { when, what: statusText, ...UNSENT_ICON };
+  if (isUnsent(inspection)) return { dateLabel, description: statusText, ...UNSENT_ICON };
   if (date && date < today) {
-    return { when, what: `${inspection.type}, no result yet`, ...OVERDUE_ICON };
+    return { dateLabel, description: `${inspection.type}, no result yet`, ...OVERDUE_ICON };
   }
   const isBooked = inspection.status === "scheduled" && !inspection.pendingAction;
-  return { when, what: isBooked ? inspection.type : statusText, ...CALENDAR_ICON };
+  return { dateLabel, description: isBooked ? inspection.type : statusText, ...CALENDAR_ICON };
 }

@@ -16,8 +16,8 @@ export const ROLE_LABELS = { inspector: "Inspector", contractor: "Contractor" };
 const MAX_BADGE_COUNT = 99;
 const WEEKDAY_LABEL_DAY_COUNT = 6;
 
-/** Returns what identifies a thread's job: nickname, address and permit number, as far as known. */
-export function getJobLabel({ project, permit }) {
+/** Returns what identifies a thread's project: nickname, address and permit number, if known. */
+export function getProjectLabel({ project, permit }) {
   const parts = [getProjectTitle(project), project.nickname && project.address, permit?.number];
   return parts.filter(Boolean).join(" · ");
 }

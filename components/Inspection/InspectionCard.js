@@ -31,7 +31,7 @@ function getCaption({ inspection, agency, project, permit }) {
 }
 
 /**
- * One inspection in a list. today is the agency's current date. project names the job; omit it
+ * One inspection in a list. today is the agency's current date. project adds its title; omit it
  * inside a project. permit adds its number where no address does. onPress gets the inspection.
  */
 function InspectionCard({ inspection, agency, project, permit, today, onPress }) {

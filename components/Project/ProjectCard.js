@@ -20,8 +20,8 @@ function ProjectCard({ summary, today, onPress }) {
     resultBadge?.label,
     failureLabel,
     caption,
-    nextVisit.when,
-    nextVisit.what,
+    nextVisit.dateLabel,
+    nextVisit.description,
   ];
 
   return (
@@ -44,8 +44,8 @@ function ProjectCard({ summary, today, onPress }) {
         ) : null}
       </View>
       <CardLinkRow icon={nextVisit.icon} iconColor={nextVisit.color}>
-        {nextVisit.when ? <AppText variant="label">{nextVisit.when}</AppText> : null}
-        {nextVisit.when ? ` · ${nextVisit.what}` : nextVisit.what}
+        {nextVisit.dateLabel ? <AppText variant="label">{nextVisit.dateLabel}</AppText> : null}
+        {nextVisit.dateLabel ? ` · ${nextVisit.description}` : nextVisit.description}
       </CardLinkRow>
     </Card>
   );

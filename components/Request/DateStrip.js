@@ -12,9 +12,9 @@ const TILE_GAP = 7;
 function DayTile({ day: { date, errorCode, label }, width, isSelected, onSelect }) {
   const styles = useStyles();
   const selectedColor = errorCode ? "danger" : "onFill";
-  const restingColor = errorCode ? "textSecondary" : "text";
+  const unselectedColor = errorCode ? "textSecondary" : "text";
   const textProps = {
-    color: isSelected ? selectedColor : restingColor,
+    color: isSelected ? selectedColor : unselectedColor,
     maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
   };
 

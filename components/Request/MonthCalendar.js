@@ -13,9 +13,9 @@ const MAX_FONT_SCALE = 1.15;
 
 function DayCell({ date, caption, spokenState, isSelected, isHighlighted, isMuted, onSelect }) {
   const styles = useStyles();
-  const restingColor = isMuted ? "textSecondary" : isHighlighted ? "primary" : "text";
+  const unselectedColor = isMuted ? "textSecondary" : isHighlighted ? "primary" : "text";
   const textProps = {
-    color: isSelected ? "onFill" : restingColor,
+    color: isSelected ? "onFill" : unselectedColor,
     maxFontSizeMultiplier: MAX_FONT_SCALE,
     numberOfLines: 1,
   };

@@ -15,8 +15,8 @@ const SEARCH_THRESHOLD_COUNT = 6;
 // The sheet is not virtualized; search reaches the rest.
 const MAX_SHOWN_COUNT = 30;
 
-function compareByJob(first, second) {
-  return first.jobLabel < second.jobLabel ? -1 : 1;
+function compareByProject(first, second) {
+  return first.projectLabel < second.projectLabel ? -1 : 1;
 }
 
 function getFootnote(matchCount) {
@@ -28,7 +28,7 @@ function getFootnote(matchCount) {
 /** Sheet that picks one of threadGraphs. Mount it only while it is open. */
 export default function RecipientSheet({ title = "New message", threadGraphs, onSelect, onClose }) {
   const [searchText, setSearchText] = useState("");
-  const sortedGraphs = useMemo(() => [...threadGraphs].sort(compareByJob), [threadGraphs]);
+  const sortedGraphs = useMemo(() => [...threadGraphs].sort(compareByProject), [threadGraphs]);
   const matches = searchItems(sortedGraphs, searchText);
   const footnote = getFootnote(matches.length);
 
@@ -47,11 +47,13 @@ export default function RecipientSheet({ title = "New message", threadGraphs, on
           onChangeText={setSearchText}
         />
       )}
-      {matches.slice(0, MAX_SHOWN_COUNT).map(({ thread, recipient, jobLabel }, index) => (
+      {matches.slice(0, MAX_SHOWN_COUNT).map(({ thread, recipient, projectLabel }, index) => (
         <Fragment key={thread.id}>
-          {jobLabel !== matches[index - 1]?.jobLabel && <SectionTitle title={jobLabel} />}
+          {projectLabel !== matches[index - 1]?.projectLabel && (
+            <SectionTitle title={projectLabel} />
+          )}
           <Touchable
-            aria-label={`Message ${recipient.name}, ${ROLE_LABELS[recipient.role]}, ${jobLabel}`}
+            aria-label={`Message ${recipient.name}, ${ROLE_LABELS[recipient.role]}, ${projectLabel}`}
             onPress={() => handleSelect(thread.id)}
             style={styles.option}
           >

@@ -15,17 +15,19 @@ function getDeliveryBadge({ hasFailedMessage, isSending }) {
   return isSending ? { label: "Sending", icon: "cloud-upload", tone: "warning" } : null;
 }
 
-/** Row of a thread summary. Inside a project, isJobShown is false and the role replaces the job. */
-function ThreadCard({ summary, timeLabel, isJobShown, onPress }) {
-  const { thread, recipient, permit, jobLabel, preview, unreadCount } = summary;
+/** Row of a thread summary. Without isProjectShown the recipient's role replaces the project. */
+function ThreadCard({ summary, timeLabel, isProjectShown, onPress }) {
+  const { thread, recipient, permit, projectLabel, preview, unreadCount } = summary;
   const roleLabel = ROLE_LABELS[recipient.role];
-  const subtitle = isJobShown ? jobLabel : [roleLabel, permit?.number].filter(Boolean).join(" · ");
+  const subtitle = isProjectShown
+    ? projectLabel
+    : [roleLabel, permit?.number].filter(Boolean).join(" · ");
   const deliveryBadge = getDeliveryBadge(summary);
   const isUnread = unreadCount > 0;
   const spokenParts = [
     recipient.name,
     roleLabel,
-    jobLabel,
+    projectLabel,
     isUnread && `${unreadCount} unread`,
     deliveryBadge?.label,
     timeLabel,

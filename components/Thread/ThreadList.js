@@ -6,7 +6,7 @@ import { formatThreadTime } from "../../utils/threads";
 import ThreadCard from "./ThreadCard";
 
 /** Virtualized list of thread summaries. Other props go to the FlatList. */
-export default function ThreadList({ summaries, isJobShown, onOpenThread, ...listProps }) {
+export default function ThreadList({ summaries, isProjectShown, onOpenThread, ...listProps }) {
   const now = useNow();
 
   return (
@@ -20,7 +20,7 @@ export default function ThreadList({ summaries, isJobShown, onOpenThread, ...lis
             item.lastMessageTimestamp &&
             formatThreadTime(item.lastMessageTimestamp, item.agency.timezone, now)
           }
-          isJobShown={isJobShown}
+          isProjectShown={isProjectShown}
           onPress={onOpenThread}
         />
       )}

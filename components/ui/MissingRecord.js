@@ -8,7 +8,7 @@ import Screen from "./Screen";
 import SkeletonList from "./SkeletonList";
 
 function MissingContent({ noun }) {
-  const { isFirstLoad, isRefreshing, syncError, refresh } = useSyncStatus();
+  const { isFirstLoad, isRefreshing, syncError, refreshData } = useSyncStatus();
 
   if (isRefreshing || (isFirstLoad && !syncError)) {
     return <SkeletonList label={`Loading ${noun}`} />;
@@ -18,7 +18,7 @@ function MissingContent({ noun }) {
       <ErrorState
         title={`Couldn’t load this ${noun}`}
         message={getErrorMessage(syncError)}
-        onRetry={refresh}
+        onRetry={refreshData}
       />
     );
   }
@@ -28,7 +28,7 @@ function MissingContent({ noun }) {
       title={`This ${noun} isn’t available`}
       message="It may have been removed, or its agency is no longer linked."
       actionLabel="Check again"
-      onAction={refresh}
+      onAction={refreshData}
     />
   );
 }

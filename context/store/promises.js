@@ -1,12 +1,12 @@
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 export function waitForDelay(delayMs, signal) {
   return new Promise((resolve) => {
-    const timer = setTimeout(finish, signal.aborted ? 0 : delayMs);
-    signal.addEventListener("abort", finish);
+    const timer = setTimeout(finishWait, signal.aborted ? 0 : delayMs);
+    signal.addEventListener("abort", finishWait);
 
-    function finish() {
+    function finishWait() {
       clearTimeout(timer);
-      signal.removeEventListener("abort", finish);
+      signal.removeEventListener("abort", finishWait);
       resolve();
     }
   });

@@ -8,7 +8,7 @@ const { control } = stack;
 
 jest.setTimeout(120_000);
 
-async function createJob(agencyId, recordSpec) {
+async function createPermitFixture(agencyId, recordSpec) {
   const contractor = await stack.createContractor({
     records: [{ agencyId, address: `${randomInt(1, 1e9)} Elm St`, ...recordSpec }],
   });
@@ -43,13 +43,13 @@ describe.each([
   ["ansel", "2027-03-09T18:00:00Z"],
 ])("at %s", (agencyId, expectedStartAt) => {
   test("a booking is scheduled in local time and fails with its items", async () => {
-    const job = await createJob(agencyId);
-    const { externalId } = await job.requestFraming();
+    const fixture = await createPermitFixture(agencyId);
+    const { externalId } = await fixture.requestFraming();
 
     await control.scheduleInspection(externalId);
-    const scheduled = await job.waitForInspection(({ status }) => status === "scheduled");
+    const scheduled = await fixture.waitForInspection(({ status }) => status === "scheduled");
     await control.postResult(externalId, "fail", { failedItems: ["Hangers missing"] });
-    const failed = await job.waitForInspection(({ failedItems }) => failedItems.length > 0);
+    const failed = await fixture.waitForInspection(({ failedItems }) => failedItems.length > 0);
 
     expect(Date.parse(scheduled.scheduledAt)).toBe(Date.parse(expectedStartAt));
     expect(failed).toMatchObject({ result: "fail", failedItems: ["Hangers missing"] });
@@ -57,19 +57,19 @@ describe.each([
 });
 
 test.each(["riverton", "marlow"])("%s takes a reschedule and a cancellation", async (agencyId) => {
-  const job = await createJob(agencyId);
-  const { id } = await job.requestFraming();
+  const fixture = await createPermitFixture(agencyId);
+  const { id } = await fixture.requestFraming();
   const listOpenDays = async () =>
-    (await job.listAgencyInspections())
+    (await fixture.listAgencyInspections())
       .filter(({ state }) => ["requested", "scheduled"].includes(state))
       .map(({ day }) => day);
 
-  await job.sendWrite(`/inspections/${id}/reschedule`, {
+  await fixture.sendWrite(`/inspections/${id}/reschedule`, {
     preferredDate: "2027-03-11",
     window: "am",
   });
   const daysAfterReschedule = await listOpenDays();
-  const cancelled = await job.sendWrite(`/inspections/${id}/cancel`);
+  const cancelled = await fixture.sendWrite(`/inspections/${id}/cancel`);
 
   expect(daysAfterReschedule).toEqual(["2027-03-11"]);
   expect(cancelled.status).toBe("cancelled");
@@ -77,75 +77,75 @@ test.each(["riverton", "marlow"])("%s takes a reschedule and a cancellation", as
 });
 
 test("a request books the permit's placeholder", async () => {
-  const job = await createJob("riverton", {
+  const fixture = await createPermitFixture("riverton", {
     inspections: [{ type: "Framing", state: "placeholder" }],
   });
 
-  await job.requestFraming();
+  await fixture.requestFraming();
 
-  expect(await job.listAgencyInspections()).toMatchObject([{ state: "scheduled" }]);
+  expect(await fixture.listAgencyInspections()).toMatchObject([{ state: "scheduled" }]);
 });
 
 test("a corrected result replaces the first", async () => {
-  const job = await createJob("marlow", {
+  const fixture = await createPermitFixture("marlow", {
     inspections: [{ type: "Framing", state: "fail", dayOffset: 0 }],
   });
-  const [{ id }] = await job.listAgencyInspections();
+  const [{ id }] = await fixture.listAgencyInspections();
 
   await control.postResult(id, "partial");
 
-  const corrected = await job.waitForInspection(({ result }) => result !== "fail");
+  const corrected = await fixture.waitForInspection(({ result }) => result !== "fail");
   expect(corrected).toMatchObject({ result: "partial", rawStatus: "Partial Approval" });
 });
 
 test("a declined request carries the agency's reason", async () => {
-  const job = await createJob("marlow");
-  const { externalId } = await job.requestFraming();
+  const fixture = await createPermitFixture("marlow");
+  const { externalId } = await fixture.requestFraming();
 
   await control.declineInspection(externalId, "Footing must pass first.");
 
-  const declined = await job.waitForInspection(({ status }) => status === "cancelled");
+  const declined = await fixture.waitForInspection(({ status }) => status === "cancelled");
   expect(declined.cancellationReason).toBe("Footing must pass first.");
 });
 
 test("a refusal arrives without its markup", async () => {
-  const job = await createJob("riverton");
-  await control.refuseNextWrite("<b>Fees owed</b>", { login: job.contractor.email });
+  const fixture = await createPermitFixture("riverton");
+  await control.refuseNextWrite("<b>Fees owed</b>", { login: fixture.contractor.email });
 
-  await job.requestFraming();
+  await fixture.requestFraming();
 
-  const refused = await job.waitForInspection(({ syncState }) => syncState === "error");
+  const refused = await fixture.waitForInspection(({ syncState }) => syncState === "error");
   expect(refused.refusalReason).toBe("Fees owed");
 });
 
 test.each(["emse_error", "error_after_commit", "token_expired"])(
   "a write that meets %s is booked once",
   async (kind) => {
-    const job = await createJob("riverton");
-    await control.addFault({ kind, operation: "write", login: job.contractor.email });
+    const fixture = await createPermitFixture("riverton");
+    await control.addFault({ kind, operation: "write", login: fixture.contractor.email });
 
-    await job.requestFraming();
+    await fixture.requestFraming();
 
-    await job.waitForInspection(({ status }) => status === "scheduled");
-    expect(await job.listAgencyInspections()).toHaveLength(1);
+    await fixture.waitForInspection(({ status }) => status === "scheduled");
+    expect(await fixture.listAgencyInspections()).toHaveLength(1);
   },
 );
 
 test("a write that commits after the server's timeout is booked once", async () => {
-  const job = await createJob("riverton");
+  const fixture = await createPermitFixture("riverton");
   const fault = { kind: "late_commit", operation: "write", delaySeconds: 200 };
-  await control.addFault({ ...fault, login: job.contractor.email });
+  await control.addFault({ ...fault, login: fixture.contractor.email });
 
-  const accepted = await job.requestFraming();
+  const accepted = await fixture.requestFraming();
   await control.advanceClock(fault.delaySeconds);
 
-  await job.waitForInspection(({ status }) => status === "scheduled");
+  await fixture.waitForInspection(({ status }) => status === "scheduled");
   expect(accepted.syncState).toBe("pending");
-  expect(await job.listAgencyInspections()).toHaveLength(1);
+  expect(await fixture.listAgencyInspections()).toHaveLength(1);
 });
 
 test("an inspector's reply arrives without the quote, and a staff note never does", async () => {
-  const { contractor, permit } = await createJob("riverton", {
+  const { contractor, permit } = await createPermitFixture("riverton", {
     inspections: [{ type: "Footing", state: "pass", dayOffset: -2 }],
   });
   const thread = await contractor.waitForEntity("threads", ({ permitId }) => permitId);
@@ -162,7 +162,7 @@ test("an inspector's reply arrives without the quote, and a staff note never doe
 });
 
 test("a site without coordinates is geocoded and routed", async () => {
-  const { contractor, permit } = await createJob("riverton", { hasCoordinates: false });
+  const { contractor, permit } = await createPermitFixture("riverton", { hasCoordinates: false });
 
   const route = await contractor.sendRequest("GET", "/route", undefined, {
     params: { projectId: permit.projectId, originLat: 44.02, originLng: -116.96 },
@@ -173,7 +173,7 @@ test("a site without coordinates is geocoded and routed", async () => {
 });
 
 test("revoked tokens expire the link", async () => {
-  const { contractor } = await createJob("eastlake");
+  const { contractor } = await createPermitFixture("eastlake");
 
   await control.revokeTokens({ login: contractor.email });
   await contractor.sendRequest("POST", "/sync/refresh");

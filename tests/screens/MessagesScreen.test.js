@@ -26,8 +26,8 @@ function renderMessages(rows) {
 }
 
 /** Returns the rows of one project per address, each with a message from the same inspector. */
-function buildJobs(addresses) {
-  const jobs = addresses.map((address, index) => {
+function buildProjectRows(addresses) {
+  const rowSets = addresses.map((address, index) => {
     const [projectId, permitId, threadId, ownId, senderId] = ["j", "p", "t", "o", "c"].map(
       (prefix) => `${prefix}${index}`,
     );
@@ -49,7 +49,7 @@ function buildJobs(addresses) {
     };
   });
   return Object.fromEntries(
-    Object.keys(jobs[0]).map((key) => [key, jobs.flatMap((job) => job[key])]),
+    Object.keys(rowSets[0]).map((key) => [key, rowSets.flatMap((rowSet) => rowSet[key])]),
   );
 }
 
@@ -78,7 +78,7 @@ test("reading a thread clears its unread count", async () => {
 test("field case 6: among 60 projects, rows on one street each identify their job", async () => {
   const streetAddresses = [1, 2, 3, 4, 5, 6].map((lot) => `2207 Quarry Rd, Lot ${lot}`);
   const otherAddresses = Array.from({ length: 54 }, (_, index) => `${index + 1} Elm St`);
-  await renderMessages(buildJobs([...streetAddresses, ...otherAddresses]));
+  await renderMessages(buildProjectRows([...streetAddresses, ...otherAddresses]));
 
   streetAddresses.forEach((address, index) => {
     expect(listRows()[index]).toHaveTextContent(`${address} · BLD-${index}`, { exact: false });
@@ -101,7 +101,7 @@ test("a thread with a failed message says so", async () => {
 });
 
 test("search narrows the threads by job", async () => {
-  await renderMessages(buildJobs(["1 Elm St", "2 Oak St"]));
+  await renderMessages(buildProjectRows(["1 Elm St", "2 Oak St"]));
 
   fireEvent.changeText(screen.getByLabelText("Search messages"), "oak");
 

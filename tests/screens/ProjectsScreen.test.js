@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { cachePatched } from "../../context/store/actions";
 import * as projectLabels from "../../utils/projectLabels";
+import { press } from "../support/controls";
 import {
   buildAccount,
   buildAgency,
@@ -24,12 +25,12 @@ function chooseFilter(title, option) {
 }
 
 /** Builds an account with one project and permit for each `{ number, ...projectFields }`. */
-function buildJobs(jobs, overrides) {
+function buildProjectRows(projectSpecs, overrides) {
   return buildAccount({
-    projects: jobs.map(({ number, ...fields }, index) =>
+    projects: projectSpecs.map(({ number, ...fields }, index) =>
       buildProject({ id: `project-${index + 1}`, address: `${index + 1} Oak St`, ...fields }),
     ),
-    permits: jobs.map(({ number }, index) =>
+    permits: projectSpecs.map(({ number }, index) =>
       buildPermit({
         id: `permit-${index + 1}`,
         projectId: `project-${index + 1}`,
@@ -83,28 +84,30 @@ describe("a row", () => {
   });
 
   test("field case 6: identifies its job among 60 projects with six on one street", async () => {
-    const sameStreetJobs = [
+    const sameStreetProjects = [
       ...[1, 2, 3, 4].map((lot) => ({ address: `2207 Quarry Rd, Lot ${lot}` })),
       { address: "2207 Quarry Rd, Lot 5", nickname: "Model home" },
       { address: "2211 Quarry Rd" },
     ];
-    await renderApp({ account: buildJobs([...Array(54).fill({}), ...sameStreetJobs]) });
+    await renderApp({ account: buildProjectRows([...Array(54).fill({}), ...sameStreetProjects]) });
 
     searchProjects("quarry");
 
     expect(getRows()).toHaveLength(6);
-    sameStreetJobs.forEach(({ address }) => expect(screen.getByText(address)).toBeOnTheScreen());
+    sameStreetProjects.forEach(({ address }) =>
+      expect(screen.getByText(address)).toBeOnTheScreen(),
+    );
   });
 
   test("without an address is identified by its permit number", async () => {
-    await renderApp({ account: buildJobs([{ address: null, number: "7116062-CN" }]) });
+    await renderApp({ account: buildProjectRows([{ address: null, number: "7116062-CN" }]) });
 
     expect(getRow()).toHaveAccessibleName(/^No address on file, 7116062-CN/);
   });
 });
 
 describe("search and filters", () => {
-  const account = buildJobs(
+  const account = buildProjectRows(
     [
       { number: "13020-10000-00260" },
       { number: "2026-123876 PP", nickname: "Café remodel" },
@@ -147,7 +150,7 @@ describe("search and filters", () => {
     chooseFilter("Status", "Closed");
     searchProjects("oak");
 
-    fireEvent.press(screen.getByRole("button", { name: "Show all projects" }));
+    await press("button", "Show all projects");
 
     expect(getRows()).toHaveLength(3);
   });
@@ -161,7 +164,7 @@ describe("a long list", () => {
       buildScheduled({ id: "booked", permitId: "permit-2" }),
       buildFailed({ permitId: "permit-3" }),
     ];
-    await renderApp({ account: buildJobs([{}, {}, {}], { inspections }) });
+    await renderApp({ account: buildProjectRows([{}, {}, {}], { inspections }) });
 
     const titles = screen.getAllByText(/Oak St$/).map(({ props }) => props.children);
 
@@ -169,13 +172,13 @@ describe("a long list", () => {
   });
 
   test("mounts only the first of 500 rows", async () => {
-    await renderApp({ account: buildJobs(Array(500).fill({})) });
+    await renderApp({ account: buildProjectRows(Array(500).fill({})) });
 
     expect(getRows().length).toBeLessThan(50);
   });
 
   test("re-renders only the row that changed", async () => {
-    const { store } = await renderApp({ account: buildJobs([{}, {}, {}]) });
+    const { store } = await renderApp({ account: buildProjectRows([{}, {}, {}]) });
     // A row calls this once per render.
     const renderSpy = jest.spyOn(projectLabels, "getNextVisitLabels");
     const changes = {

@@ -4,7 +4,7 @@ import { buildCompleted, buildRefused, buildScheduled } from "../support/inspect
 
 const UNSENT_REQUEST = buildInspection({ syncState: "pending", preferredDate: "2026-03-04" });
 
-function list(inspections, { now = NOW, nextDayCutoffTime = "15:00" } = {}) {
+function listRemindersFor(inspections, { now = NOW, nextDayCutoffTime = "15:00" } = {}) {
   const agency = buildAgency({ nextDayCutoffTime });
   const entries = inspections.map((inspection) => ({
     inspection,
@@ -14,8 +14,8 @@ function list(inspections, { now = NOW, nextDayCutoffTime = "15:00" } = {}) {
   return listReminders(entries, Date.parse(now));
 }
 
-test("an unsent request is recalled an hour before the cutoff", () => {
-  expect(list([UNSENT_REQUEST])[0]).toEqual({
+test("an unsent request has a reminder an hour before the cutoff", () => {
+  expect(listRemindersFor([UNSENT_REQUEST])[0]).toEqual({
     id: "cutoff-60-inspection-1",
     title: "Framing request not sent yet",
     body: "412 Maple Ave: open Greentag with signal by 3:00 PM PST to book Wed, Mar 4.",
@@ -24,20 +24,20 @@ test("an unsent request is recalled an hour before the cutoff", () => {
   });
 });
 
-test("a request queued in the last hour is recalled 15 minutes before the cutoff", () => {
-  const reminders = list([UNSENT_REQUEST], { now: "2026-03-03T14:20:00-08:00" });
+test("a request queued in the last hour has a reminder 15 minutes before the cutoff", () => {
+  const reminders = listRemindersFor([UNSENT_REQUEST], { now: "2026-03-03T14:20:00-08:00" });
 
   expect(reminders.map(({ fireAt }) => fireAt)).toEqual([Date.parse("2026-03-03T14:45:00-08:00")]);
 });
 
-test("without a cutoff an unsent request is recalled on the evening before", () => {
-  const [reminder] = list([UNSENT_REQUEST], { nextDayCutoffTime: null });
+test("without a cutoff an unsent request has a reminder on the evening before", () => {
+  const [reminder] = listRemindersFor([UNSENT_REQUEST], { nextDayCutoffTime: null });
 
   expect(reminder.fireAt).toBe(Date.parse("2026-03-03T18:00:00-08:00"));
 });
 
-test("a booking is recalled on its morning in the agency's zone", () => {
-  expect(list([buildScheduled()])).toEqual([
+test("a booking has a reminder on its morning in the agency's zone", () => {
+  expect(listRemindersFor([buildScheduled()])).toEqual([
     {
       id: "morning-inspection-1",
       title: "Framing inspection today",
@@ -49,13 +49,13 @@ test("a booking is recalled on its morning in the agency's zone", () => {
 });
 
 test("unconfirmed, refused and completed inspections have no reminder", () => {
-  expect(list([buildInspection(), buildRefused(), buildCompleted()])).toEqual([]);
+  expect(listRemindersFor([buildInspection(), buildRefused(), buildCompleted()])).toEqual([]);
 });
 
 test("the soonest 60 reminders are kept", () => {
   const bookings = Array.from({ length: 70 }, (_, index) => buildScheduled({ id: `${index}` }));
 
-  const reminders = list([...bookings, UNSENT_REQUEST]);
+  const reminders = listRemindersFor([...bookings, UNSENT_REQUEST]);
 
   expect(reminders).toHaveLength(60);
   expect(reminders[0].inspectionId).toBe(UNSENT_REQUEST.id);

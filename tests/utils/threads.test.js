@@ -1,4 +1,4 @@
-import { formatThreadTime, getJobLabel } from "../../utils/threads";
+import { formatThreadTime, getProjectLabel } from "../../utils/threads";
 import { buildPermit, buildProject, NOW } from "../support/entities";
 
 test.each([
@@ -12,7 +12,10 @@ test.each([
 });
 
 test("a job without an address is identified by its permit number", () => {
-  const jobLabel = getJobLabel({ project: buildProject({ address: null }), permit: buildPermit() });
+  const projectLabel = getProjectLabel({
+    project: buildProject({ address: null }),
+    permit: buildPermit(),
+  });
 
-  expect(jobLabel).toBe("No address on file · BLD-26-0142");
+  expect(projectLabel).toBe("No address on file · BLD-26-0142");
 });

@@ -8,13 +8,14 @@ import {
 import { updateProject } from "../../../api/projects";
 import { getRefusalMessage } from "../../../utils/errorMessages";
 import { getProjectTitle } from "../../../utils/projectSummary";
+import { getIsoNow } from "../clock";
 import { LOOKUP_IDS } from "../lookups";
 import { OUTBOX_KINDS } from "../outboxKinds";
 import { selectInspectionGraph } from "../selectors/projectGraphs";
 import { selectPermit } from "../selectors/projects";
 import { applyReadMark } from "../selectors/unsentEdits";
 import { displayNotification } from "../thunks/notifications";
-import { getTimestamp, writeServerResult, writeThroughServer } from "../thunks/sync";
+import { writeServerResult, writeThroughServer } from "../thunks/sync";
 import { createItemRemoval, updateItem } from "./items";
 import { removePhotos } from "./photos";
 
@@ -54,7 +55,7 @@ async function refuseRequestItem(context, item, error) {
     refusalCode: Object.values(error.fields)[0] ?? error.code,
     refusalReason: error.code === "agency_refused" ? error.message : null,
     createdAt: item.createdAt,
-    updatedAt: getTimestamp(context.services),
+    updatedAt: getIsoNow(context.services),
   };
   await context.session.writePatch(() => ({
     ...createItemRemoval(item),

@@ -1,5 +1,5 @@
+import { getIsoNow } from "../clock";
 import { selectOutboxItems } from "../selectors/outbox";
-import { getTimestamp } from "../thunks/sync";
 
 /** @returns {import("../outboxKinds").OutboxItem} */
 export function createItem(services, { kind, parentId, entityId, payload }) {
@@ -9,7 +9,7 @@ export function createItem(services, { kind, parentId, entityId, payload }) {
     parentId,
     entityId,
     payload,
-    createdAt: getTimestamp(services),
+    createdAt: getIsoNow(services),
     status: "queued",
     wasTransmitted: false,
     errorCode: null,

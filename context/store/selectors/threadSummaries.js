@@ -2,7 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import {
   compareThreadSummaries,
-  getJobLabel,
+  getProjectLabel,
   getThreadSearchKey,
   summarizeThread,
 } from "../../../utils/threads";
@@ -32,14 +32,14 @@ import {
  * @property {import("../../../api/types").Permit | undefined} permit Set on inspector threads.
  * @property {import("../../../api/types").Contact} recipient The other participant.
  * @property {string} ownContactId
- * @property {string} jobLabel
+ * @property {string} projectLabel
  * @property {string} searchKey
  */
 
 const createGraph = memoizeByReference(
   (thread, project, agency, permit, recipient, ownContactId) => {
     const rows = { thread, project, agency, permit, recipient, ownContactId };
-    return { ...rows, jobLabel: getJobLabel(rows), searchKey: getThreadSearchKey(rows) };
+    return { ...rows, projectLabel: getProjectLabel(rows), searchKey: getThreadSearchKey(rows) };
   },
 );
 

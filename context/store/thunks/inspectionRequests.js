@@ -1,4 +1,5 @@
 import { ApiError } from "../../../api/ApiError";
+import { getIsoNow } from "../clock";
 import { getRow } from "../entityTable";
 import { createItem } from "../outbox/items";
 import { enqueueItems } from "../outbox/sender";
@@ -6,7 +7,6 @@ import { OUTBOX_KINDS } from "../outboxKinds";
 import { selectDrafts, selectOutboxItem, selectOutboxItems } from "../selectors/outbox";
 import { isAccepted } from "../selectors/unsentEdits";
 import { createSessionThunk } from "../userSession";
-import { getTimestamp } from "./sync";
 
 const selectRequestItem = (state, id) =>
   selectOutboxItem(state, OUTBOX_KINDS.inspectionRequest, id);
@@ -55,7 +55,7 @@ function findSubmittedId(state, request) {
 export function saveDraft(draft) {
   return createSessionThunk(async ({ services, session }) => {
     const id = draft.id ?? services.createId();
-    const now = getTimestamp(services);
+    const now = getIsoNow(services);
     await session.writePatch((state) => {
       if (selectRequestItem(state, id) || isAccepted(selectSyncedInspection(state, id))) {
         return null;

@@ -10,7 +10,11 @@ function isCategoryEnabled(state, category) {
   return selectCurrentUser(state)?.notificationSettings[category] !== false;
 }
 
-/** Displays `notification` unless its category is off or its thread is on screen. */
+/**
+ * Displays `notification` unless its category is off or its thread is on screen.
+ *
+ * @param {Partial<import("../../../api/types").Notification>} notification
+ */
 export async function displayNotification({ getState, services, session }, notification) {
   const { id, title, body, category, kind, inspectionId, threadId, agencyId } = notification;
   const isOnScreen =

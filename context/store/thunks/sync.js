@@ -2,14 +2,11 @@ import { fetchSyncPage } from "../../../api/sync";
 import { writeSyncPage } from "../../../database/patches";
 import { readSyncState } from "../../../database/syncState";
 import { cachePatched } from "../actions";
+import { getIsoNow } from "../clock";
 import { getRow } from "../entityTable";
 import { ignoreError } from "../promises";
 import { syncFailed, syncStarted, syncSucceeded } from "../slices/sync";
 import { displayPendingNotifications } from "./notifications";
-
-export function getTimestamp({ clock }) {
-  return new Date(clock.now()).toISOString();
-}
 
 /** Fetches and applies the page after the stored cursor. Resolves with whether it was the last. */
 async function syncNextPage({ dispatch, services, session }) {
@@ -22,7 +19,7 @@ async function syncNextPage({ dispatch, services, session }) {
     if (session.writeResponseCount !== writeResponseCount) {
       return false;
     }
-    const syncedAt = getTimestamp(services);
+    const syncedAt = getIsoNow(services);
     dispatch(cachePatched(await writeSyncPage(connection, page, syncedAt)));
     if (!page.hasMore) {
       dispatch(syncSucceeded(syncedAt));
