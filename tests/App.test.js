@@ -1,8 +1,10 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 import App from "../App";
+import { press } from "./support/controls";
 import { createFakeServices } from "./support/createFakeServices";
 import { buildAccount } from "./support/entities";
+import { startFakeServer } from "./support/fakeServer";
 import { renderApp } from "./support/renderApp";
 import { seedSession } from "./support/storedSession";
 
@@ -29,4 +31,26 @@ test("a database that fails to open offers a retry and keeps the data", async ()
   fireEvent.press(await screen.findByRole("button", { name: "Try again" }));
 
   expect(await screen.findByText("412 Maple Ave")).toBeOnTheScreen();
+});
+
+test("a read that fails after the first projects offers a retry, which loads and syncs", async () => {
+  const server = await startFakeServer();
+  const services = createFakeServices({ apiUrl: server.apiUrl });
+  await seedSession(services, buildAccount());
+  const { openDatabaseAsync } = services.sqlite;
+  jest.spyOn(services.sqlite, "openDatabaseAsync").mockImplementationOnce(async (name) => {
+    const connection = await openDatabaseAsync(name);
+    const getFirstAsync = (sql, ...parameters) =>
+      sql.includes("FROM messages")
+        ? Promise.reject(new Error("disk I/O"))
+        : connection.getFirstAsync(sql, ...parameters);
+    return { ...connection, getFirstAsync };
+  });
+  render(<App services={services} />);
+  await screen.findByText("Can’t open your saved data");
+
+  await press("button", "Try again");
+
+  expect(await screen.findByText("412 Maple Ave")).toBeOnTheScreen();
+  await waitFor(() => expect(server.getRequests("GET /sync")).not.toEqual([]));
 });

@@ -12,6 +12,7 @@ const sessionSlice = createSlice({
     },
     sessionRestoreFailed(state) {
       state.status = "failed";
+      state.userId = null;
     },
   },
 });

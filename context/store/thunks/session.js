@@ -46,6 +46,16 @@ function endSession({ wasExpired }) {
   };
 }
 
+/** Closes a session whose cache could not be loaded, so that restoreSession can open it again. */
+function abortSession(session) {
+  return async (dispatch, getState, { runtime }) => {
+    if (session.signal.aborted) return;
+    runtime.session = null;
+    runtime.sessionRestore = null;
+    await session.close().finally(() => dispatch(sessionRestoreFailed()));
+  };
+}
+
 function startSession(credentials, { isFirstTimeUser, user } = {}) {
   return async (dispatch, getState, { services, runtime }) => {
     const onExpired = () => dispatch(endSession({ wasExpired: true })).catch(ignoreError);
@@ -58,7 +68,7 @@ function startSession(credentials, { isFirstTimeUser, user } = {}) {
       throw error;
     }
     session.cacheLoad = loadWholeCache({ session, dispatch, getState, services });
-    session.cacheLoad.catch(ignoreError);
+    session.cacheLoad.catch(() => dispatch(abortSession(session))).catch(ignoreError);
     runtime.session = session;
     dispatch(sessionStarted({ userId: session.userId, isFirstTimeUser }));
   };
