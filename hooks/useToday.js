@@ -5,7 +5,7 @@ import { selectToday } from "../context/store/selectors/today";
 import { useNow } from "./useNow";
 
 /**
- * Returns todayVisits, tomorrowVisits and attentionItems across all agencies. isComplete is false
+ * Returns the visits and attentionItems of selectToday across all agencies. isComplete is false
  * for a moment after a cold start, while they cover only the first projects.
  */
 export function useToday() {

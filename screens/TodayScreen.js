@@ -41,15 +41,16 @@ function NoRows({ syncStatus }) {
 }
 
 export default function TodayScreen() {
-  const { todayVisits, tomorrowVisits, attentionItems } = useToday();
+  const { todayVisits, tomorrowVisits, nextWorkDayVisits, attentionItems } = useToday();
   const syncStatus = useSyncStatus();
   const listRef = useRef(null);
   const visitRows = [
     ...listSectionRows("Inspections today", todayVisits),
     ...listSectionRows("Tomorrow", tomorrowVisits),
+    ...listSectionRows("Next work day", nextWorkDayVisits),
   ];
   const rows = [...visitRows, ...listSectionRows("Needs attention", attentionItems)];
-  const visitCount = todayVisits.length + tomorrowVisits.length;
+  const visitCount = todayVisits.length + tomorrowVisits.length + nextWorkDayVisits.length;
 
   const attentionShortcut = attentionItems.length > 0 && visitCount >= SHORTCUT_VISIT_COUNT && (
     <Notice

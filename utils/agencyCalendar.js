@@ -29,12 +29,21 @@ function isBusinessDay(date, agency) {
   return agency.workDays.includes(getIsoWeekday(date)) && !findClosure(date, agency);
 }
 
-function getPreviousBusinessDay(date, agency) {
-  let previousDate = addDays(date, -1);
-  while (!isBusinessDay(previousDate, agency)) {
-    previousDate = addDays(previousDate, -1);
+/** Returns the nearest business day after date for a dayStep of 1, or before it for -1. */
+function findBusinessDay(date, dayStep, agency) {
+  let candidateDate = addDays(date, dayStep);
+  while (!isBusinessDay(candidateDate, agency)) {
+    candidateDate = addDays(candidateDate, dayStep);
   }
-  return previousDate;
+  return candidateDate;
+}
+
+function getPreviousBusinessDay(date, agency) {
+  return findBusinessDay(date, -1, agency);
+}
+
+export function getNextBusinessDay(date, agency) {
+  return findBusinessDay(date, 1, agency);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { getNextBusinessDay } from "./agencyCalendar";
 import { addDays, getLocalDate, toTimestamp } from "./dates";
 import { getAttemptTimestamp, getInspectionDate, getVisitBounds } from "./inspectionSchedule";
 import { isOpen, isUnsent } from "./inspectionStatus";
@@ -20,12 +21,16 @@ function listResultsOfDate(results, date, agency) {
 
 /**
  * Returns one project's visits on its agency's current and next day, as {key, day, startAt, today,
- * inspection, permit, project, agency}, with day "today" or "tomorrow". A visit stays for the day
- * of its result. Unsent requests are not visits.
+ * inspection, permit, project, agency}, with day "today", "tomorrow" or, when the agency is closed
+ * tomorrow, "nextWorkDay". A visit stays for the day of its result. Unsent requests are not visits.
  */
 export function listProjectVisits({ project, agency, permits, openVisits, results }, now) {
   const today = getLocalDate(now, agency.timezone);
-  const daysByDate = { [today]: "today", [addDays(today, 1)]: "tomorrow" };
+  const daysByDate = {
+    [today]: "today",
+    [getNextBusinessDay(today, agency)]: "nextWorkDay",
+    [addDays(today, 1)]: "tomorrow",
+  };
 
   return [...listResultsOfDate(results, today, agency), ...openVisits]
     .filter(({ inspection, date }) => date in daysByDate && !isUnsent(inspection))

@@ -43,6 +43,15 @@ test("lists today's and tomorrow's visits and no later one", async () => {
   expect(screen.getAllByRole("button", { name: /^Framing, Scheduled/ })).toHaveLength(2);
 });
 
+test("on a Friday, Monday's visits are listed and Tuesday's are not", async () => {
+  const inspections = [buildVisit("2026-03-09"), buildVisit("2026-03-10")];
+
+  await renderToday({ inspections }, { now: "2026-03-06T16:00:00Z" });
+
+  expect(screen.getByRole("heading", { name: "Next work day" })).toBeOnTheScreen();
+  expect(screen.getAllByRole("button", { name: /^Framing, Scheduled/ })).toHaveLength(1);
+});
+
 test("today is the agency's date, not the UTC date", async () => {
   await renderToday({ inspections: [buildVisit("2026-03-04")] }, { now: "2026-03-04T07:30:00Z" });
 

@@ -22,7 +22,7 @@ const getProjectDayBuilder = lruMemoize((now) =>
   })),
 );
 
-/** Takes (state, now). Returns `{ todayVisits, tomorrowVisits, attentionItems }`, each sorted. */
+/** Takes (state, now). Returns the visits of each day and the attentionItems, each sorted. */
 export const selectToday = createSelector(
   [selectProjectSummaries, selectLinkedAgencies, (state, now) => now],
   (summaries, linkedAgencies, now) => {
@@ -38,6 +38,7 @@ export const selectToday = createSelector(
     return {
       todayVisits: visits.filter(({ day }) => day === "today"),
       tomorrowVisits: visits.filter(({ day }) => day === "tomorrow"),
+      nextWorkDayVisits: visits.filter(({ day }) => day === "nextWorkDay"),
       attentionItems: projectDays
         .flatMap((projectDay) => projectDay.attentionItems)
         .concat(linkItems)
