@@ -50,8 +50,9 @@ export function useAvailableDates({ agency, permitId, types }) {
 
   useEffect(() => {
     let isCurrent = true;
-    if (isOnline) {
-      loadDates(dispatch, permitId, JSON.parse(typesKey)).then((isLoaded) => {
+    const requestedTypes = JSON.parse(typesKey);
+    if (isOnline && requestedTypes.length > 0) {
+      loadDates(dispatch, permitId, requestedTypes).then((isLoaded) => {
         if (isCurrent) setLastLoad({ permitId, typesKey, isLoaded });
       });
     }

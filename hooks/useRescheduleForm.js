@@ -5,7 +5,7 @@ import { useServices } from "../context/ServicesContext";
 import { selectIsOnline } from "../context/store/selectors/session";
 import { rescheduleInspection } from "../context/store/thunks/inspections";
 import { getDateErrorCode } from "../utils/agencyCalendar";
-import { getInspectionDate } from "../utils/inspectionSchedule";
+import { getBookedWindow, getInspectionDate } from "../utils/inspectionSchedule";
 import { getRescheduleAvailability } from "../utils/inspectionStatus";
 import { useAvailableDates } from "./useAvailableDates";
 
@@ -14,7 +14,7 @@ export function useRescheduleForm({ inspection, agency }) {
   const dispatch = useDispatch();
   const { haptics } = useServices();
   const isOnline = useSelector(selectIsOnline);
-  const currentWindow = inspection.window ?? "any";
+  const currentWindow = getBookedWindow(inspection, agency);
   const [values, setValues] = useState({ preferredDate: null, window: currentWindow });
   const { calendar, availabilityStatus, recheckDate } = useAvailableDates({
     agency,

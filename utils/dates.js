@@ -118,6 +118,14 @@ export function formatDateTime(instant, timezone, { today, hasTime = true } = {}
   return hasTime ? `${dateText}, ${formatZonedTime(instant, timezone)}` : dateText;
 }
 
+/** Like formatDateTime, but midnight, which reads as either day, is 11:59 PM of the day before. */
+export function formatDeadline(instant, timezone) {
+  const timestamp = toTimestamp(instant);
+  const isMidnight =
+    timestamp === getLocalTimestamp(getLocalDate(timestamp, timezone), "00:00", timezone);
+  return formatDateTime(isMidnight ? timestamp - MINUTE_MS : timestamp, timezone);
+}
+
 /** Returns "9:30–10:30 AM" or "8 AM–12 PM". */
 export function formatTimeRange(startInstant, endInstant, timezone) {
   const [[startTime, startPeriod], [endTime, endPeriod]] = [startInstant, endInstant].map(

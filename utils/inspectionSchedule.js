@@ -41,6 +41,17 @@ export function getVisitBounds(inspection, agency) {
   return { startAt, endAt: Math.max(startAt, toTimestamp(endInstant)) };
 }
 
+/** Returns the requested window, else the half day that the agency's times lie in, else "any". */
+export function getBookedWindow(inspection, agency) {
+  if (inspection.window) return inspection.window;
+  if (usesPreferredDate(inspection) || !inspection.hasScheduledTime) return "any";
+
+  const { startAt, endAt } = getVisitBounds(inspection, agency);
+  const date = getLocalDate(startAt, agency.timezone);
+  if (startAt >= getWindowBounds(date, "pm", agency).startAt) return "pm";
+  return endAt <= getWindowBounds(date, "am", agency).endAt ? "am" : "any";
+}
+
 function formatTimeOrRange(startAt, endAt, { timezone }) {
   return endAt ? formatTimeRange(startAt, endAt, timezone) : formatTime(startAt, timezone);
 }

@@ -1,6 +1,6 @@
 /** The wording of Inspection Detail. A graph is {inspection, permit, project, agency}. */
 import { getCutoffNotice } from "./agencyCalendar";
-import { formatDateTime, formatRelativeDate, getLocalDate } from "./dates";
+import { formatDateTime, formatDeadline, formatRelativeDate, getLocalDate } from "./dates";
 import { getRefusalMessage } from "./errorMessages";
 import { isOverdue } from "./inspectionGroups";
 import { getArrivalLabel, getInspectionDate, getTimeLabel } from "./inspectionSchedule";
@@ -77,7 +77,7 @@ export function getStatusSummary(graph, { now, isOnline }) {
  * may be "reschedule or cancel".
  */
 export function describeAvailability(action, { state, deadlineAt }, agency) {
-  const deadlineText = deadlineAt && formatDateTime(deadlineAt, agency.timezone);
+  const deadlineText = deadlineAt && formatDeadline(deadlineAt, agency.timezone);
   const actionName = action === "cancel" ? "Cancelling" : "Rescheduling";
   switch (state) {
     case "allowed":

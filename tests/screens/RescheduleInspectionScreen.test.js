@@ -30,6 +30,33 @@ test("a new date returns the inspection to requested", async () => {
   expect(server.getRequests(RESCHEDULE_ROUTE)).toHaveLength(1);
 });
 
+test.each([
+  ["08:00", "12:00", "AM"],
+  ["13:00", "16:00", "PM"],
+  ["10:00", "14:00", "Any time"],
+])(
+  "a booking made outside the app for %s to %s starts as %s",
+  async (start, end, expectedLabel) => {
+    const booking = buildScheduled({
+      window: null,
+      scheduledAt: `2026-03-06T${start}:00-08:00`,
+      scheduledEndAt: `2026-03-06T${end}:00-08:00`,
+    });
+
+    await openForm({ inspections: [booking] });
+
+    expect(screen.getByRole("radio", { name: expectedLabel })).toBeChecked();
+  },
+);
+
+test("a deadline at midnight is shown as the evening before", async () => {
+  const rescheduleDeadlineAt = "2026-03-06T00:00:00-08:00";
+
+  await openForm({ inspections: [buildScheduled({ rescheduleDeadlineAt })] });
+
+  expect(screen.getByText("You can reschedule until Thu, Mar 5, 11:59 PM PST.")).toBeVisible();
+});
+
 test("a refusal shows the agency's words and leaves the booking", async () => {
   const refusal = createErrorResponse(422, "agency_refused", { message: "No inspector that day." });
   await openForm({ handlers: { [RESCHEDULE_ROUTE]: () => refusal } });
