@@ -16,7 +16,13 @@ from fakes.accela.agencies import ENVIRONMENT, get_agency
 from fakes.accela.faults import Fault, Traffic
 from fakes.accela.generator import generate_record_specs
 from fakes.accela.oauth import issue_tokens
-from fakes.accela.specs import AccountSpec, GenerationSpec, InspectionChange, RecordSpec
+from fakes.accela.specs import (
+    AccountSpec,
+    GenerationSpec,
+    InspectionChange,
+    InspectionSpec,
+    RecordSpec,
+)
 from fakes.accela.state import AccelaState
 from fakes.application import create_fakes_app
 from fakes.context import FakesContext
@@ -80,6 +86,11 @@ class AccelaFake:
         """values are the fields of InspectionChange."""
         with self.app.app_context():
             staff_actions.change_inspection(record, inspection, InspectionChange(**values))
+
+    def add_inspection(self, record, **values):
+        """values are the fields of InspectionSpec."""
+        with self.app.app_context():
+            return staff_actions.create_inspection(record, InspectionSpec(**values))
 
     def add_staff_comment(self, record, text, is_reply=True):
         with self.app.app_context():

@@ -9,20 +9,26 @@ from tests.sync_helpers import run_link_refresh
 
 
 @pytest.fixture
-def measure_account(app, accela_fake, override_settings, task_queue):
+def measure_account(app, accela_fake, override_settings, task_queue, monkeypatch):
     """Returns a function that runs the scenario on a new account, and returns its query counts."""
     fakes_url = app.extensions["settings"].accela_api_url
     override_settings(nominatim_url=f"{fakes_url}/nominatim", osrm_url=f"{fakes_url}/osrm")
+    # An operation that outlasts its request would change that request's count.
+    override_settings(agency_write_wait_seconds=60)
+    monkeypatch.setattr("app.inspections.available_dates.SUBMIT_CHECK_TIMEOUT_SECONDS", 60)
 
     def measure_query_counts(project_count):
         users = [create_user(), create_user()]
         email = users[0].auth_subject
-        accela_fake.generate_records(
+        records = accela_fake.generate_records(
             *users,
             seed=project_count,
             project_count=project_count,
             inspection_count=project_count * 10,
         )
+        # The scenario books any permit, and an inspector who is new to it takes more queries.
+        for record in records:
+            accela_fake.add_inspection(record, type="Roof", state="pass", day_offset=-2)
         failure = {"type": "Roof", "state": "fail", "day_offset": -1, "failed_items": ["Flashing"]}
         accela_fake.create_record(*users, address=f"{project_count} Elm St", inspections=[failure])
         run_link_refresh(*[accela_fake.link_user(user) for user in users])

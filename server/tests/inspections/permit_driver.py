@@ -11,8 +11,6 @@ from app.inspections.tasks import resume_failed_item_fetches
 from app.models.notification import Notification
 from app.models.project import Permit
 from app.polling.permit_poller import poll_batch
-from fakes.accela import staff_actions
-from fakes.accela.specs import InspectionSpec
 
 THURSDAY = "2027-01-14"
 FRIDAY = "2027-01-15"
@@ -101,9 +99,7 @@ class PermitDriver:
         self.poll_agency()
 
     def add_at_agency(self, **values):
-        spec = InspectionSpec(**{"type": "Framing"} | values)
-        with self.accela_fake.app.app_context():
-            return staff_actions.create_inspection(self.record, spec)
+        return self.accela_fake.add_inspection(self.record, **{"type": "Framing"} | values)
 
     def poll_agency(self):
         poll_batch(self.agency_id, [self.permit_id])
