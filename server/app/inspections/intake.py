@@ -33,8 +33,10 @@ def hold_intake_lock(permit_id: UUID) -> Iterator[None]:
 
     It is not the record lock, so that a slow agency never keeps a write from being accepted.
     """
+    # Frees the session's connection for the wait, and expires the loaded rows. A delivery takes
+    # its lock connection first, so the reverse order could exhaust both pools.
+    db.session.rollback()
     with hold_lock(f"intake:{permit_id}", INTAKE_LOCK_TIMEOUT_SECONDS):
-        db.session.expire_all()
         try:
             yield
         except IntegrityError as error:

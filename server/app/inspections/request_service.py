@@ -28,7 +28,6 @@ def submit_request(user: User, request: InspectionRequest, idempotency_key: str)
     get_active_link(user, permit)
     available_dates = fetch_dates_with_timeout(user, permit, request.type)
 
-    # Reading permit.id would reload it, and hold a connection during the wait for the lock's own.
     with hold_intake_lock(request.permit_id):
         if is_already_accepted(user, request, idempotency_key):
             return

@@ -3,6 +3,8 @@
 import pytest
 
 from app.clients.accela import AccelaClient
+from app.extensions import db
+from app.inspections import intake
 from tests.inspections.permit_driver import FRIDAY, THURSDAY, get_error, list_events
 
 ACTIONS = ["cancel", "reschedule"]
@@ -216,3 +218,18 @@ def test_delayed_cancel_that_staff_preempt_is_not_reported_as_refused(driver, ac
 
     assert driver.get_inspection(inspection_id)["pendingAction"] is None
     assert driver.list_notifications("refused") == []
+
+
+@pytest.mark.parametrize("action", ACTIONS)
+def test_no_database_connection_is_held_while_waiting_for_the_lock(driver, monkeypatch, action):
+    inspection_id = driver.book_inspection()
+    hold_lock, transaction_states = intake.hold_lock, []
+
+    def record_transaction_state(*arguments):
+        transaction_states.append(db.session().in_transaction())
+        return hold_lock(*arguments)
+
+    monkeypatch.setattr(intake, "hold_lock", record_transaction_state)
+
+    assert submit_change(driver, action, inspection_id).status_code == 200
+    assert transaction_states == [False]
