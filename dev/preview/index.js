@@ -41,7 +41,10 @@ function startPreview() {
   document.head.append(
     Object.assign(document.createElement("style"), { textContent: CONTROL_CSS }),
   );
-  setFontScale(Number(readOption("fontScale") ?? 1));
+  const fontScale = readOption("fontScale");
+  if (fontScale !== null) {
+    setFontScale(Number(fontScale));
+  }
   const hasOverlay = readOption("overlay") !== "0";
   const services = createPreviewServices({
     ...readConfig(),
