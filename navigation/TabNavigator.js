@@ -46,7 +46,13 @@ export default function TabNavigator() {
     tabBarLabelPosition: "below-icon",
     tabBarAllowFontScaling: false,
     tabBarLabelStyle: textVariants.badge,
-    tabBarBadgeStyle: { fontFamily: fonts.semibold, fontSize: 11 },
+    // The ring separates the badge from the selected icon, which has the same color.
+    tabBarBadgeStyle: {
+      end: -8,
+      fontFamily: fonts.semibold,
+      fontSize: 11,
+      boxShadow: `0 0 0 2px ${colors.card}`,
+    },
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
   };
 

@@ -7,8 +7,8 @@ import SearchField from "../components/Form/SearchField";
 import Button from "../components/ui/Button";
 import DetailHeader from "../components/ui/DetailHeader";
 import EmptyState from "../components/ui/EmptyState";
-import ErrorState from "../components/ui/ErrorState";
 import Footer from "../components/ui/Footer";
+import Notice from "../components/ui/Notice";
 import OfflineBanner from "../components/ui/OfflineBanner";
 import Screen from "../components/ui/Screen";
 import SectionTitle from "../components/ui/SectionTitle";
@@ -19,9 +19,17 @@ import { useLinkedAgencies } from "../hooks/useLinkedAgencies";
 import { useSupportedAgencies } from "../hooks/useSupportedAgencies";
 import { LIST_CONTENT_STYLE, SPACING } from "../styles";
 
-function NoAgencies({ isLoaded, isSearching, errorMessage, onRetry }) {
+function NoAgencies({ isLoaded, isSearching, hasLinks, errorMessage, onRetry }) {
   if (!isLoaded && errorMessage) {
-    return <ErrorState title="Couldn’t load agencies" message={errorMessage} onRetry={onRetry} />;
+    return (
+      <Notice
+        tone="danger"
+        title="Couldn’t load agencies"
+        message={errorMessage}
+        actionLabel="Try again"
+        onAction={onRetry}
+      />
+    );
   }
   if (!isLoaded) {
     return <SkeletonList label="Loading agencies" count={3} />;
@@ -29,7 +37,7 @@ function NoAgencies({ isLoaded, isSearching, errorMessage, onRetry }) {
   return isSearching ? (
     <EmptyState
       icon="search"
-      title="No other agency matches"
+      title={hasLinks ? "No other agency matches" : "No agency matches"}
       message="Try the county or the state. Greentag works with agencies that use Accela for permits."
     />
   ) : (
@@ -45,7 +53,7 @@ export default function LinkAgenciesScreen({ navigation }) {
   const isSearching = searchText.trim() !== "";
 
   const header = (
-    <DetailHeader title="Link agencies" subtitle="Every city and county, in one list">
+    <DetailHeader title="Link agencies" subtitle="See all your permits in one list">
       <SearchField
         label="Search agencies"
         placeholder="City, county or state"
@@ -89,6 +97,7 @@ export default function LinkAgenciesScreen({ navigation }) {
           <NoAgencies
             isLoaded={agencies !== undefined}
             isSearching={isSearching}
+            hasLinks={hasLinks}
             errorMessage={errorMessage}
             onRetry={reloadAgencies}
           />

@@ -26,6 +26,7 @@ export default function SignInScreen() {
     <Footer style={styles.footer}>
       {wasSessionExpired && (
         <Notice
+          isFixed
           tone="warning"
           message="You’ve been signed out. Anything unsent is saved, and goes out when you sign in again."
         />
@@ -47,7 +48,7 @@ export default function SignInScreen() {
         <View style={styles.benefits}>
           {BENEFITS.map(({ icon, text }) => (
             <View key={icon} style={styles.benefit}>
-              <IconCircle icon={icon} />
+              <IconCircle icon={icon} size={36} />
               <AppText style={styles.benefitText}>{text}</AppText>
             </View>
           ))}
@@ -64,7 +65,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     flexGrow: 1,
     justifyContent: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
   },
   mark: { width: 76, height: 76 },
   benefits: { gap: 14, marginTop: 28 },

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView } from "react-native";
 
 import AgencyLinkNotice from "../components/Agency/AgencyLinkNotice";
 import Composer from "../components/Message/Composer";
@@ -16,8 +16,9 @@ import Screen from "../components/ui/Screen";
 import { useIsKeyboardVisible } from "../hooks/useIsKeyboardVisible";
 import { usePhoneCall } from "../hooks/usePhoneCall";
 import { useThread } from "../hooks/useThread";
-import { LIST_CONTENT_STYLE, SPACING } from "../styles";
+import { LIST_CONTENT_STYLE } from "../styles";
 import { needsRelink } from "../utils/agencyLinkStatus";
+import { getProjectTitle } from "../utils/projectSummary";
 import { getContactPhone, ROLE_LABELS } from "../utils/threads";
 
 export default function ThreadScreen({ route }) {
@@ -32,7 +33,7 @@ export default function ThreadScreen({ route }) {
     return <MissingRecord title="Messages" noun="conversation" />;
   }
 
-  const { agency, recipient, projectLabel } = threadGraph;
+  const { agency, recipient, project, permit } = threadGraph;
   const isInspector = recipient.role === "inspector";
   // On a small phone the keyboard leaves no room for both the notice and the messages.
   const isRecordNoticeShown = isInspector && !(isKeyboardVisible && messages.length > 0);
@@ -45,7 +46,7 @@ export default function ThreadScreen({ route }) {
     if (needsRelink(link)) {
       return (
         <Footer>
-          <AgencyLinkNotice agency={agency} link={link} />
+          <AgencyLinkNotice agency={agency} link={link} isFixed />
         </Footer>
       );
     }
@@ -57,7 +58,7 @@ export default function ThreadScreen({ route }) {
   const header = (
     <DetailHeader
       title={recipient.name}
-      subtitle={`${ROLE_LABELS[recipient.role]} · ${projectLabel}`}
+      subtitle={`${ROLE_LABELS[recipient.role]} · ${getProjectTitle(project)}`}
       action={
         phone ? (
           <IconButton
@@ -74,11 +75,13 @@ export default function ThreadScreen({ route }) {
     <Screen header={header} footer={renderFooter()}>
       <OfflineBanner />
       {isRecordNoticeShown && (
-        <Notice isFixed message="Messages here go on the permit record." style={styles.notice} />
+        <Notice
+          isFullWidth
+          title={permit?.number}
+          message="Messages here go on the permit record."
+        />
       )}
-      {errorMessage && (
-        <Notice isFixed tone="danger" message={errorMessage} style={styles.notice} />
-      )}
+      {errorMessage && <Notice isFullWidth tone="danger" message={errorMessage} />}
       {messages.length > 0 ? (
         <MessageList
           key={threadId}
@@ -100,7 +103,3 @@ export default function ThreadScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { marginTop: SPACING.md, marginBottom: SPACING.xs, marginHorizontal: SPACING.lg },
-});

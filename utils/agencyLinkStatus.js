@@ -5,8 +5,8 @@ const LINK_STATE_DISPLAYS = {
   importing: { label: "Importing", icon: "cloud-download", tone: "primary" },
   stale: { label: "Not responding", icon: "warning", tone: "warning" },
   refused: { label: "Access refused", icon: "warning", tone: "warning" },
-  expired: { label: "Expired", icon: "alert-circle", tone: "danger" },
-  revoked: { label: "Revoked", icon: "alert-circle", tone: "danger" },
+  expired: { label: "Expired", icon: "alert-circle", tone: "warning" },
+  revoked: { label: "Revoked", icon: "alert-circle", tone: "warning" },
 };
 
 /**

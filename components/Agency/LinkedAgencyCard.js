@@ -22,7 +22,7 @@ export default function LinkedAgencyCard({ agency, link }) {
   const errorMessage = unlinking.errorMessage ?? linking.errorMessage;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View>
         <TitleRow title={agency.name}>
           <Badge {...getLinkDisplay(link)} />
@@ -32,7 +32,7 @@ export default function LinkedAgencyCard({ agency, link }) {
             {`${agency.jurisdiction}\n${getFreshnessLabel(link, now)}`}
           </AppText>
           <Button
-            variant="dangerLink"
+            variant="link"
             label="Unlink"
             accessibilityLabel={`Unlink ${agency.name}`}
             isLoading={unlinking.isPending}
@@ -56,6 +56,7 @@ export default function LinkedAgencyCard({ agency, link }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
   details: {
     flexDirection: "row",
     alignItems: "center",

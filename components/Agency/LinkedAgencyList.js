@@ -12,7 +12,7 @@ export default function LinkedAgencyList() {
 
   return (
     <>
-      <SectionTitle title="Linked agencies" />
+      {linkedAgencies.length > 0 && <SectionTitle title="Linked agencies" />}
       {linkedAgencies.map(({ agency, link }) => (
         <LinkedAgencyCard key={link.id} agency={agency} link={link} />
       ))}

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../styles";
+import { getResultDisplay } from "../../utils/inspectionStatus";
 import { getNextVisitLabels, getProjectCaption } from "../../utils/projectLabels";
 import AppText from "../ui/AppText";
 import Badge from "../ui/Badge";
@@ -14,6 +15,10 @@ function ProjectCard({ summary, today, onPress }) {
   const { project, title, subtitle, resultBadge, failureLabel, failures } = summary;
   const caption = getProjectCaption(summary);
   const nextVisit = getNextVisitLabels(summary, today);
+  // An unresolved failure takes the title's badge, so that a later pass cannot hide it.
+  const titleBadge = failureLabel
+    ? { ...getResultDisplay("fail"), label: failureLabel }
+    : resultBadge;
   const spokenParts = [
     title,
     subtitle,
@@ -32,15 +37,18 @@ function ProjectCard({ summary, today, onPress }) {
       style={styles.card}
     >
       <View style={styles.identity}>
-        <TitleRow title={title}>{resultBadge && <Badge {...resultBadge} />}</TitleRow>
+        <TitleRow title={title}>{titleBadge && <Badge {...titleBadge} />}</TitleRow>
         {subtitle ? <AppText variant="bodySmall">{subtitle}</AppText> : null}
         <AppText variant="caption" color="textSecondary">
           {caption}
         </AppText>
         {failureLabel ? (
-          <AppText variant="caption" weight="semibold" color="danger">
-            {failureLabel}
-          </AppText>
+          <View style={styles.lastResult}>
+            <AppText variant="caption" color="textSecondary">
+              Last result
+            </AppText>
+            <Badge {...resultBadge} />
+          </View>
         ) : null}
       </View>
       <CardLinkRow icon={nextVisit.icon} iconColor={nextVisit.color}>
@@ -55,5 +63,12 @@ export default memo(ProjectCard);
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.cardGap },
-  identity: { gap: 1 },
+  identity: { gap: 2 },
+  lastResult: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+    marginTop: 2,
+  },
 });

@@ -11,8 +11,10 @@ const ACTION_ICONS = { Message: "chatbubble-outline", Call: "call-outline" };
 
 /** Row of a contact. actionLabel is "Message" or "Call"; without one the row is not a button. */
 export default function ContactCard({ contact, note, actionLabel, onPress }) {
-  const subtitle = [ROLE_LABELS[contact.role], contact.company].filter(Boolean).join(" · ");
-  const spokenParts = [actionLabel, contact.name, subtitle, note];
+  const roleLabel = [ROLE_LABELS[contact.role], contact.company].filter(Boolean).join(" · ");
+  const spokenParts = [actionLabel, contact.name, roleLabel, note];
+  // The section title shows the role.
+  const caption = [contact.company, note].filter(Boolean).join("\n");
 
   return (
     <Card
@@ -24,9 +26,11 @@ export default function ContactCard({ contact, note, actionLabel, onPress }) {
       <ContactAvatar contact={contact} />
       <View style={styles.texts}>
         <AppText variant="heading">{contact.name}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {note ? `${subtitle}\n${note}` : subtitle}
-        </AppText>
+        {caption ? (
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        ) : null}
       </View>
       {actionLabel && <Icon name={ACTION_ICONS[actionLabel]} size={22} color="primary" />}
     </Card>

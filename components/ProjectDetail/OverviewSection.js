@@ -47,8 +47,6 @@ export default function OverviewSection({ projectGraph }) {
 
   return (
     <ScrollView contentContainerStyle={LIST_CONTENT_STYLE}>
-      <SiteCard project={project} />
-
       {problemInspections.length > 0 && <SectionTitle title="Needs attention" />}
       {problemInspections.map(renderInspection)}
 
@@ -58,6 +56,8 @@ export default function OverviewSection({ projectGraph }) {
           <PermitNotices permit={permit} agency={agency} now={now} />
         </Fragment>
       ))}
+
+      <SiteCard project={project} />
 
       <SectionTitle title="Next inspection" />
       {nextVisit ? (

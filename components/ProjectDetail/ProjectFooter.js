@@ -14,7 +14,7 @@ export default function ProjectFooter({ projectGraph: { agency, link, permits },
 
   return (
     <Footer>
-      <AgencyLinkNotice agency={agency} link={link} />
+      <AgencyLinkNotice agency={agency} link={link} isFixed />
       {isLinked && !canRequest && (
         <AppText variant="caption" color="textSecondary" style={styles.reason}>
           Inspections need an issued or active permit.

@@ -1,13 +1,17 @@
 import { useCallback, useEffect, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { createThemedStyles, MAX_BAR_FONT_SCALE } from "../../styles";
 import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
 
+/** Below this window width, five labels fit only in a smaller font and with less margin. */
+const MIN_REGULAR_WIDTH = 360;
+
 /** Tabs of a pager; sections are `{ key, label, unreadCount? }`. It scrolls if they do not fit. */
 export default function SectionBar({ sections, selectedIndex, onSelect }) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const scrollViewRef = useRef(null);
   const isInSecondHalf = selectedIndex > sections.length / 2;
 
@@ -28,7 +32,7 @@ export default function SectionBar({ sections, selectedIndex, onSelect }) {
       bounces={false}
       onLayout={revealSelection}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.bar}
+      contentContainerStyle={[styles.bar, isCompact && styles.compactBar]}
     >
       {sections.map(({ key, label, unreadCount }, index) => {
         const isSelected = index === selectedIndex;
@@ -42,7 +46,7 @@ export default function SectionBar({ sections, selectedIndex, onSelect }) {
             style={styles.tab}
           >
             <AppText
-              variant="caption"
+              variant={isCompact ? "badge" : "caption"}
               weight="semibold"
               color={isSelected ? "primary" : "textSecondary"}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -59,20 +63,21 @@ export default function SectionBar({ sections, selectedIndex, onSelect }) {
 }
 
 const useStyles = createThemedStyles(({ colors, radius }) => ({
-  bar: { flexGrow: 1, justifyContent: "space-between", paddingHorizontal: 10 },
-  tab: { justifyContent: "center", paddingHorizontal: 6 },
+  bar: { flexGrow: 1, justifyContent: "space-between", paddingHorizontal: 13 },
+  compactBar: { paddingHorizontal: 4 },
+  tab: { justifyContent: "center", paddingHorizontal: 3 },
   indicator: {
     position: "absolute",
-    right: 6,
+    right: 3,
     bottom: 0,
-    left: 6,
+    left: 3,
     height: 3,
     backgroundColor: colors.primary,
   },
   unreadDot: {
     position: "absolute",
-    top: 8,
-    right: -2,
+    top: 6,
+    right: 0,
     width: 8,
     height: 8,
     borderRadius: radius.pill,

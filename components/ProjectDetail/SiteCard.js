@@ -75,11 +75,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10, padding: 14 },
   address: {
     flexGrow: 100,
-    flexBasis: 170,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
   },
-  texts: { flex: 1 },
+  texts: { flexShrink: 1 },
   directions: { flexGrow: 1 },
 });

@@ -31,14 +31,17 @@ export default function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const hasIcon = !useHasLargeText() && Boolean(icon);
-  const color = CONTENT_COLORS[variant];
+  // White on a faded fill cannot be read in sunlight, so a disabled primary button turns gray.
+  const isGray = isDisabled && variant === "primary";
+  const color = isGray ? "textSecondary" : CONTENT_COLORS[variant];
+  const disabledStyle = isGray ? styles.disabledPrimary : DISABLED_STYLE;
 
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
-      style={[styles.button, styles[variant], isDisabled && DISABLED_STYLE, style]}
+      style={[styles.button, styles[variant], isDisabled && disabledStyle, style]}
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
@@ -68,6 +71,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => {
       borderRadius: radius.card,
     },
     primary: { minHeight: 52, paddingHorizontal: spacing.lg, backgroundColor: colors.primaryFill },
+    disabledPrimary: { backgroundColor: colors.track },
     secondary: { ...outline, borderColor: colors.primaryBorder },
     danger: { ...outline, borderColor: colors.dangerBorder },
     label: { flexShrink: 1, textAlign: "center" },

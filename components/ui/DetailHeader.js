@@ -13,7 +13,13 @@ export default function DetailHeader({ title, subtitle, action, children }) {
 
   return (
     <HeaderBar>
-      <View style={[styles.row, !canGoBack && styles.rowWithoutBack]}>
+      <View
+        style={[
+          styles.row,
+          !canGoBack && styles.rowWithoutBack,
+          !action && styles.rowWithoutAction,
+        ]}
+      >
         {canGoBack && (
           <IconButton icon="chevron-back" label="Back" size={26} onPress={navigation.goBack} />
         )}
@@ -33,4 +39,5 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
   },
   rowWithoutBack: { paddingLeft: SPACING.lg },
+  rowWithoutAction: { paddingRight: SPACING.lg },
 });

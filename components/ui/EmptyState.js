@@ -18,7 +18,9 @@ export default function EmptyState({ icon, tone, title, message, actionLabel, on
           {message}
         </AppText>
       ) : null}
-      {actionLabel ? <Button label={actionLabel} onPress={onAction} style={styles.spaced} /> : null}
+      {actionLabel ? (
+        <Button label={actionLabel} onPress={onAction} style={[styles.spaced, styles.action]} />
+      ) : null}
     </View>
   );
 }
@@ -32,5 +34,6 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   text: { maxWidth: 300, textAlign: "center" },
+  action: { minWidth: 180 },
   spaced: { marginTop: SPACING.cardGap },
 });

@@ -7,8 +7,8 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-/** An action that would leave the message less width than this goes below it. */
-const MIN_CONTENT_WIDTH = 160;
+/** An action that would leave the icon and message less width than this goes below it. */
+const MIN_CONTENT_WIDTH = 150;
 
 const DEFAULT_ICONS = {
   neutral: "information-circle",
@@ -50,25 +50,33 @@ export default function Notice({
         style,
       ]}
     >
-      <Icon name={icon} size={18} style={textStyle} />
-      <View accessible role={isError ? "alert" : undefined} style={styles.content}>
-        {title ? (
+      <View style={styles.body}>
+        <Icon
+          name={icon}
+          size={18}
+          allowFontScaling
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={textStyle}
+        />
+        <View accessible role={isError ? "alert" : undefined} style={styles.content}>
+          {title ? (
+            <AppText
+              maxFontSizeMultiplier={maxFontScale}
+              variant="caption"
+              weight="bold"
+              style={[styles.text, textStyle]}
+            >
+              {title}
+            </AppText>
+          ) : null}
           <AppText
             maxFontSizeMultiplier={maxFontScale}
             variant="caption"
-            weight="bold"
             style={[styles.text, textStyle]}
           >
-            {title}
+            {message}
           </AppText>
-        ) : null}
-        <AppText
-          maxFontSizeMultiplier={maxFontScale}
-          variant="caption"
-          style={[styles.text, textStyle]}
-        >
-          {message}
-        </AppText>
+        </View>
       </View>
       {actionLabel ? (
         <Touchable
@@ -100,14 +108,15 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input,
   },
   fullWidth: { paddingHorizontal: SPACING.lg, borderWidth: 0, borderRadius: 0 },
-  content: {
+  body: {
     flexGrow: 1,
     flexBasis: MIN_CONTENT_WIDTH,
     flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: 6,
+    alignItems: "flex-start",
+    gap: SPACING.sm,
     paddingVertical: 10,
   },
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
   text: { flexShrink: 1 },
   action: { justifyContent: "center", marginLeft: "auto" },
   stackedAction: { width: "100%", paddingBottom: SPACING.sm },

@@ -14,7 +14,7 @@ export default function OfflineBanner() {
   const message =
     outboxCounts.totalCount > 0
       ? `${formatUnsentCounts(outboxCounts)} will send when you reconnect`
-      : "Showing what’s saved on this phone";
+      : "Showing your last update";
 
   return (
     <Notice isFullWidth tone="warning" icon="cloud-offline" title="Offline" message={message} />

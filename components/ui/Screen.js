@@ -19,9 +19,11 @@ export default function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = footer || isTab ? 0 : insets.bottom;
   const safeAreaStyle = {
     paddingTop: header ? 0 : insets.top,
-    paddingBottom: footer || isTab ? 0 : insets.bottom,
+    // A ScrollView extends under the home indicator and pads its content instead.
+    paddingBottom: isScrollable ? 0 : bottomInset,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
@@ -33,7 +35,10 @@ export default function Screen({
       <View style={[styles.content, safeAreaStyle]}>
         {isScrollable ? (
           <ScrollView
-            contentContainerStyle={LIST_CONTENT_STYLE}
+            contentContainerStyle={[
+              LIST_CONTENT_STYLE,
+              { paddingBottom: LIST_CONTENT_STYLE.padding + bottomInset },
+            ]}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >

@@ -65,7 +65,7 @@ test("a search without a match says so", async () => {
 
   fireEvent.changeText(screen.getByLabelText("Search agencies"), "Atlantis");
 
-  expect(screen.getByText("No other agency matches")).toBeOnTheScreen();
+  expect(screen.getByText("No agency matches")).toBeOnTheScreen();
 });
 
 test("a linked agency moves to the linked list, as importing", async () => {

@@ -59,7 +59,7 @@ describe("a row", () => {
     const laterPass = { id: "later", type: "Foundation", completedAt: "2026-03-03T17:00:00Z" };
     await renderInspections([buildFailed(), buildCompleted(laterPass)]);
 
-    expect(getRow()).toHaveTextContent(/Passed.*Framing failed/);
+    expect(getRow()).toHaveTextContent(/Framing failed.*Last result.*Passed/);
   });
 
   test("drops a failure once that type passes", async () => {
