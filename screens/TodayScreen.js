@@ -1,6 +1,7 @@
 import { useRef } from "react";
-import { FlatList } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
+import AgencyLinkNotice from "../components/Agency/AgencyLinkNotice";
 import AttentionCard from "../components/Today/AttentionCard";
 import VisitCard from "../components/Today/VisitCard";
 import DetailHeader from "../components/ui/DetailHeader";
@@ -11,9 +12,11 @@ import OfflineBanner from "../components/ui/OfflineBanner";
 import Screen from "../components/ui/Screen";
 import SectionTitle from "../components/ui/SectionTitle";
 import SyncErrorBanner from "../components/ui/SyncErrorBanner";
+import { useLinkedAgencies } from "../hooks/useLinkedAgencies";
 import { useSyncStatus } from "../hooks/useSyncStatus";
 import { useToday } from "../hooks/useToday";
-import { LIST_CONTENT_STYLE } from "../styles";
+import { LIST_CONTENT_STYLE, SPACING } from "../styles";
+import { needsRelink } from "../utils/agencyLinkStatus";
 import { formatAttentionCount } from "../utils/attention";
 
 /** From this many visits on, "Needs attention" starts below the first screen. */
@@ -43,6 +46,7 @@ function NoRows({ syncStatus }) {
 export default function TodayScreen() {
   const { todayVisits, tomorrowVisits, nextWorkDayVisits, attentionItems } = useToday();
   const syncStatus = useSyncStatus();
+  const linkedAgencies = useLinkedAgencies();
   const listRef = useRef(null);
   const visitRows = [
     ...listSectionRows("Inspections today", todayVisits),
@@ -54,12 +58,18 @@ export default function TodayScreen() {
 
   const attentionShortcut = attentionItems.length > 0 && visitCount >= SHORTCUT_VISIT_COUNT && (
     <Notice
+      key="attention"
       tone="warning"
       message={formatAttentionCount(attentionItems.length)}
       actionLabel="Show"
       onAction={() => listRef.current.scrollToIndex({ index: visitRows.length })}
     />
   );
+  // An expired link has a row of its own under "Needs attention".
+  const linkNotices = linkedAgencies
+    .filter(({ link }) => link.syncErrorCode && !needsRelink(link))
+    .map(({ agency, link }) => <AgencyLinkNotice key={link.id} agency={agency} link={link} />);
+  const notices = [...linkNotices, attentionShortcut].filter(Boolean);
 
   return (
     <Screen header={<DetailHeader title="Today" subtitle={syncStatus.lastSyncedLabel} />}>
@@ -68,7 +78,8 @@ export default function TodayScreen() {
       <FlatList
         ref={listRef}
         data={rows}
-        ListHeaderComponent={attentionShortcut || null}
+        ListHeaderComponent={notices.length > 0 ? <>{notices}</> : null}
+        ListHeaderComponentStyle={styles.notices}
         onScrollToIndexFailed={({ averageItemLength, index }) =>
           listRef.current.scrollToOffset({ offset: averageItemLength * index })
         }
@@ -81,3 +92,5 @@ export default function TodayScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notices: { gap: SPACING.cardGap } });

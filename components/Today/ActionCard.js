@@ -6,11 +6,18 @@ import Card from "../ui/Card";
 import Touchable from "../ui/Touchable";
 
 /** Card with two controls: leading and children form one button, and action goes below them. */
-export default function ActionCard({ accessibilityLabel, leading, action, onPress, children }) {
+export default function ActionCard({
+  accessibilityLabel,
+  tone,
+  leading,
+  action,
+  onPress,
+  children,
+}) {
   const hasLargeText = useHasLargeText();
 
   return (
-    <Card style={styles.card}>
+    <Card tone={tone} style={styles.card}>
       <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
         {!hasLargeText && leading}
         <View style={styles.content}>{children}</View>

@@ -35,6 +35,7 @@ function AttentionCard({ item }) {
   const { openItem, runAction, isPending, errorMessage } = useAttentionActions(item);
   const { title, subtitle, message } = item;
   const { label, icon } = ACTION_BUTTONS[item.action];
+  const { tone } = KIND_ICONS[item.kind];
 
   const action = (
     <>
@@ -53,13 +54,14 @@ function AttentionCard({ item }) {
   return (
     <ActionCard
       accessibilityLabel={`${title}, ${subtitle}, ${message}`}
-      leading={<IconCircle {...KIND_ICONS[item.kind]} size={48} />}
+      tone={tone}
+      leading={<IconCircle {...KIND_ICONS[item.kind]} size={48} hasBorder />}
       action={action}
       onPress={openItem}
     >
       <AppText variant="heading">{title}</AppText>
       <AppText variant="bodySmall">{subtitle}</AppText>
-      <AppText variant="caption" color="textSecondary" numberOfLines={4}>
+      <AppText variant="label" color={tone} numberOfLines={4}>
         {message}
       </AppText>
     </ActionCard>

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { ROUTES } from "../../constants/routes";
 import { getButton, press } from "../support/controls";
-import { buildAgency, buildInspection } from "../support/entities";
+import { buildAgency, buildAgencyLink, buildInspection } from "../support/entities";
 import { buildCompleted, buildFailed, buildScheduled } from "../support/inspectionBuilders";
 import { openScreen } from "../support/openScreen";
 
@@ -27,6 +27,14 @@ async function fillInRequest() {
   await press("radio", "Wed, Mar 4, Open");
   return app;
 }
+
+test("an agency that is not responding is named above the visits", async () => {
+  const agencyLinks = [buildAgencyLink({ syncErrorCode: "agency_unavailable" })];
+
+  await openScreen(ROUTES.TODAY, undefined, { agencyLinks });
+
+  expect(screen.getByText(/City of Alder isn’t responding/)).toBeVisible();
+});
 
 test("a partial result is listed until it is booked again", async () => {
   await openToday(buildFailed({ result: "partial" }));
