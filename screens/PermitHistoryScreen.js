@@ -20,7 +20,7 @@ import { useOpenInspection } from "../hooks/useOpenInspection";
 import { usePermitHistory } from "../hooks/usePermitHistory";
 import { useSyncStatus } from "../hooks/useSyncStatus";
 import { needsRelink } from "../utils/agencyLinkStatus";
-import { isPermitBookable } from "../utils/permitProgress";
+import { getLatestResultsByType, isPermitBookable } from "../utils/permitProgress";
 import { getProjectTitle } from "../utils/projectSummary";
 
 const GROUPS = [
@@ -88,6 +88,12 @@ function PermitHistory({ history, navigation }) {
     >
       <AgencyLinkNotice agency={agency} link={link} />
       <PermitNotices permit={permit} agency={agency} now={now} />
+      {!isPermitBookable(permit) && (
+        <Notice
+          title="Not open for booking"
+          message="Inspections can be booked only while a permit is issued or active."
+        />
+      )}
       <GroupTiles tiles={tiles} value={selectedTile.value} onChange={setChosenValue} />
       <InspectionSection
         title={selectedTile.label}
@@ -104,17 +110,12 @@ function PermitHistory({ history, navigation }) {
         <RequiredTypeList
           types={permit.requiredInspectionTypes}
           progress={progress}
+          resultsByType={getLatestResultsByType(groups.completed)}
           bookableTypes={isBookable ? permit.allowedInspectionTypes : []}
           onRequest={openForm}
         />
       </PermitProgressCard>
       <PermitFactsCard permit={permit} agency={agency} now={now} />
-      {!isPermitBookable(permit) && (
-        <Notice
-          tone="neutral"
-          message="Inspections can be booked only while a permit is issued or active."
-        />
-      )}
       {isCancelledShown && (
         <InspectionSection title="Cancelled" inspections={groups.cancelled} {...sectionProps} />
       )}

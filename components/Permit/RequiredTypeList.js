@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../styles";
+import { getResultDisplay } from "../../utils/inspectionStatus";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
@@ -18,23 +19,37 @@ function getStep(type, { passedTypes, unbookedTypes }, bookableTypes) {
   return bookableTypes.includes(type) ? "bookable" : "unbooked";
 }
 
-/** Each required type with its state. One of bookableTypes that is still to book calls onRequest. */
-export default function RequiredTypeList({ types, progress, bookableTypes, onRequest }) {
+/**
+ * Each required type with its state, and its failed or partial result in resultsByType until it is
+ * booked again. One of bookableTypes that is still to book calls onRequest.
+ */
+export default function RequiredTypeList({
+  types,
+  progress,
+  resultsByType,
+  bookableTypes,
+  onRequest,
+}) {
   return (
     <View>
       {types.map((type) => {
         const step = getStep(type, progress, bookableTypes);
         const { label, icon, color } = STEP_DISPLAYS[step];
+        const hasResult = progress.unbookedTypes.includes(type) && resultsByType.has(type);
+        const result = hasResult ? getResultDisplay(resultsByType.get(type)) : null;
         const Row = step === "bookable" ? Touchable : View;
         const rowProps =
           step === "bookable"
             ? { "aria-label": `Request ${type}`, onPress: () => onRequest(type) }
             : { "aria-label": `${type}: ${label}`, accessible: true };
         return (
-          <Row key={type} style={styles.row} {...rowProps}>
-            <Icon name={icon} color={color} />
+          <Row key={type} accessibilityHint={result?.label} style={styles.row} {...rowProps}>
+            <Icon name={result?.icon ?? icon} color={result?.tone ?? color} />
             <AppText variant="bodySmall" style={styles.type}>
               {type}
+              {result && (
+                <AppText variant="label" color={result.tone}>{` · ${result.label}`}</AppText>
+              )}
             </AppText>
             <AppText variant="label" color={color}>
               {label}

@@ -42,6 +42,14 @@ test("a tile's row opens the inspection", async () => {
   expect(screen.getByRole("heading", { name: "Insulation" })).toBeVisible();
 });
 
+test("a required type shows its failure until it is booked again", async () => {
+  const permits = [buildPermit({ requiredInspectionTypes: ["Framing"] })];
+
+  await openHistory({ permits, inspections: [buildFailed()] });
+
+  expect(getButton("Request Framing")).toHaveTextContent(/Framing · Failed/);
+});
+
 test("an empty group says so", async () => {
   await openHistory();
 
