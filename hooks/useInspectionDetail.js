@@ -13,7 +13,7 @@ import {
   isOpen,
   needsReinspection,
 } from "../utils/inspectionStatus";
-import { getStatusSummary } from "../utils/inspectionSummary";
+import { getStatusSummary, isResultOverdue } from "../utils/inspectionSummary";
 import { listTimelineSteps } from "../utils/inspectionTimeline";
 import { getLatestResultsByType, isPermitBookable } from "../utils/permitProgress";
 import { useNow } from "./useNow";
@@ -24,10 +24,14 @@ const EXPIRED_LINK_AVAILABILITY = {
   reschedule: { state: "inapplicable", deadlineAt: null },
 };
 
-/** Returns "edit", "reschedule", "reinspect", "rebook" or null. attempts share type and permit. */
-function getMainAction({ inspection, permit }, attempts, availability) {
+/**
+ * Returns "edit", "reschedule", "call", "reinspect", "rebook" or null. attempts share type and
+ * permit.
+ */
+function getMainAction({ inspection, permit, agency }, { attempts, availability, isOverdue }) {
   if (isEditable(inspection)) return "edit";
   if (availability.reschedule.state === "allowed") return "reschedule";
+  if (isOverdue && agency.phone) return "call";
 
   const isTypeRequestable =
     isPermitBookable(permit) &&
@@ -61,12 +65,15 @@ export function useInspectionDetail(graph, batchIds = []) {
         reschedule: getRescheduleAvailability(inspection, now),
       };
 
+  const isOverdue = isResultOverdue(graph, now);
+
   return {
     today,
+    isOverdue,
     availability,
     summary: getStatusSummary(graph, { now, isOnline }),
     timelineSteps: listTimelineSteps(inspection, agency, today),
-    mainAction: getMainAction(graph, attempts, availability),
+    mainAction: getMainAction(graph, { attempts, availability, isOverdue }),
     earlierAttempts: attempts.slice(0, attemptIndex).reverse(),
     laterAttempts: attempts.slice(attemptIndex + 1),
     batchInspections: inspections.filter(({ id }) => id !== inspection.id && batchIds.includes(id)),

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { useServices } from "../context/ServicesContext";
-import { selectCurrentUser } from "../context/store/selectors/session";
+import { selectCurrentUser, selectIsOnline } from "../context/store/selectors/session";
 import {
   discardInspection,
   saveDraft,
@@ -21,6 +21,7 @@ export function useRequestForm(projectGraph, params) {
   const dispatch = useDispatch();
   const { createId, haptics } = useServices();
   const user = useSelector(selectCurrentUser);
+  const isOnline = useSelector(selectIsOnline);
   const [id] = useState(() => params.draftId ?? createId());
   const [enteredValues, setEnteredValues] = useState(() =>
     getInitialValues(params, projectGraph, user),
@@ -88,6 +89,7 @@ export function useRequestForm(projectGraph, params) {
 
   return {
     values,
+    isOnline,
     permit,
     typeOptions,
     calendar,

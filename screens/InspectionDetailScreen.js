@@ -31,6 +31,8 @@ function InspectionDetail({ graph, batchIds, navigation }) {
   const { isRefreshing, refreshData } = useSyncStatus();
   const callPhone = usePhoneCall();
   const handleCall = () => callPhone(agency.phone);
+  const hasChangesCard = !detail.isOverdue || detail.availability.cancel.state === "allowed";
+  const hasCallButton = detail.mainAction === "call" || isChangeRestricted(detail.availability);
   const sectionProps = {
     agency,
     today: detail.today,
@@ -39,6 +41,7 @@ function InspectionDetail({ graph, batchIds, navigation }) {
 
   function handleMainAction() {
     if (detail.mainAction === "reschedule") return actions.openReschedule();
+    if (detail.mainAction === "call") return handleCall();
     const formParams = {
       edit: { draftId: inspection.id },
       reinspect: { reinspectionOfId: inspection.id },
@@ -97,18 +100,21 @@ function InspectionDetail({ graph, batchIds, navigation }) {
       <TimelineCard steps={detail.timelineSteps} />
       <InspectionShortcuts
         graph={graph}
-        canCall={Boolean(agency.phone) && !isChangeRestricted(detail.availability)}
+        canCall={Boolean(agency.phone) && !hasCallButton}
+        isOverdue={detail.isOverdue}
         onCall={handleCall}
         onAddToCalendar={actions.addToCalendar}
         onDiscard={actions.discardRequest}
       />
-      <BookingChangesCard
-        availability={detail.availability}
-        agency={agency}
-        isCancelling={actions.isCancelling}
-        onCancel={actions.cancelBooking}
-        onCall={handleCall}
-      />
+      {hasChangesCard && (
+        <BookingChangesCard
+          availability={detail.availability}
+          agency={agency}
+          isCancelling={actions.isCancelling}
+          onCancel={actions.cancelBooking}
+          onCall={handleCall}
+        />
+      )}
       <InspectionFactsCard
         graph={graph}
         onOpenProject={() => navigation.navigate(ROUTES.PROJECT_DETAIL, { projectId: project.id })}

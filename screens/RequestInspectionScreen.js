@@ -25,8 +25,10 @@ import { getProjectTitle } from "../utils/projectSummary";
 const TITLE = "Request inspection";
 
 function getSubmitLabel({ types, preferredDate }) {
-  const count = types.length > 1 ? ` ${types.length}` : "";
-  return preferredDate ? `Request${count} for ${formatDate(preferredDate)}` : "Submit request";
+  if (!preferredDate) return "Submit request";
+  const dateText = formatDate(preferredDate);
+  if (types.length < 2) return `Request for ${dateText}`;
+  return `Request ${types.length === 2 ? "both" : `all ${types.length}`} for ${dateText}`;
 }
 
 /** Returns to the detail screen that the form was opened from to edit it, else opens one. */
@@ -86,6 +88,7 @@ function RequestForm({ projectGraph, params, navigation }) {
     <SubmitFooter
       label={getSubmitLabel(form.values)}
       blocker={needsRelink(link) ? `Re-link ${agency.name} to book` : form.blocker}
+      hint={form.isOnline ? null : "Not booked until you’re back online"}
       errorMessage={submission.errorMessage ?? removal.errorMessage}
       isPending={submission.isPending}
       onSubmit={submission.run}

@@ -3,8 +3,10 @@ import DateField from "../components/Request/DateField";
 import SubmitFooter from "../components/Request/SubmitFooter";
 import WindowField from "../components/Request/WindowField";
 import AppText from "../components/ui/AppText";
+import Button from "../components/ui/Button";
 import Card from "../components/ui/Card";
 import DetailHeader from "../components/ui/DetailHeader";
+import Footer from "../components/ui/Footer";
 import LabelValueRow from "../components/ui/LabelValueRow";
 import MissingRecord from "../components/ui/MissingRecord";
 import Notice from "../components/ui/Notice";
@@ -17,21 +19,18 @@ import { useRescheduleForm } from "../hooks/useRescheduleForm";
 import { needsRelink } from "../utils/agencyLinkStatus";
 import { formatDate } from "../utils/dates";
 import { getInspectionDate, getTimeLabel } from "../utils/inspectionSchedule";
+import { isChangeRestricted } from "../utils/inspectionStatus";
 import { describeAvailability } from "../utils/inspectionSummary";
 import { getProjectTitle } from "../utils/projectSummary";
 
 const TITLE = "Reschedule";
 
-function CurrentBookingCard({ inspection, agency }) {
-  const date = getInspectionDate(inspection, agency);
-
+function CurrentBookingCard({ inspection, agency, date, children }) {
   return (
     <Card title={inspection.status === "requested" ? "Current request" : "Current booking"}>
       <LabelValueRow label="Date" value={date ? formatDate(date) : "Not set"} />
       <LabelValueRow label="Time" value={getTimeLabel(inspection, agency) ?? "Not set"} />
-      <AppText variant="caption" color="textSecondary">
-        {`This stands if ${agency.name} can’t take the new date.`}
-      </AppText>
+      {children}
     </Card>
   );
 }
@@ -43,7 +42,7 @@ function RescheduleForm({ graph, onDone }) {
   const submission = useAsyncAction(async () => {
     if (await form.submitReschedule()) onDone();
   });
-  const isAllowed = availability.state === "allowed";
+  const currentDate = getInspectionDate(inspection, agency);
   const deadlineText = describeAvailability("reschedule", availability, agency);
 
   function changeValues(changes) {
@@ -57,6 +56,26 @@ function RescheduleForm({ graph, onDone }) {
       <OfflineBanner />
     </>
   );
+  const cardProps = { inspection, agency, date: currentDate };
+
+  if (isChangeRestricted({ availability })) {
+    const callFooter = agency.phone && (
+      <Footer>
+        <Button label="Call agency" icon="call-outline" onPress={() => callPhone(agency.phone)} />
+      </Footer>
+    );
+    return (
+      <Screen isScrollable header={header} footer={callFooter}>
+        <Notice
+          tone="warning"
+          title={deadlineText}
+          message={`Call ${agency.name} if you need a change.`}
+        />
+        <CurrentBookingCard {...cardProps} />
+      </Screen>
+    );
+  }
+
   const footer = (
     <SubmitFooter
       label={
@@ -72,19 +91,16 @@ function RescheduleForm({ graph, onDone }) {
   return (
     <Screen isScrollable header={header} footer={footer}>
       <AgencyLinkNotice agency={agency} link={link} />
-      <CurrentBookingCard inspection={inspection} agency={agency} />
-      {deadlineText && (
-        <Notice
-          tone={isAllowed ? "primary" : "warning"}
-          message={deadlineText}
-          actionLabel={!isAllowed && agency.phone ? "Call agency" : undefined}
-          onAction={() => callPhone(agency.phone)}
-        />
-      )}
+      <CurrentBookingCard {...cardProps}>
+        <AppText variant="caption" color="textSecondary">
+          You keep this if the new date is refused.
+        </AppText>
+      </CurrentBookingCard>
       <DateField
         label="New date"
         calendar={form.calendar}
         availabilityStatus={form.availabilityStatus}
+        currentDate={currentDate}
         value={values.preferredDate}
         onChange={(preferredDate) => changeValues({ preferredDate })}
       />
@@ -93,6 +109,7 @@ function RescheduleForm({ graph, onDone }) {
         value={values.window}
         onChange={(window) => changeValues({ window })}
       />
+      {deadlineText && <Notice message={deadlineText} />}
     </Screen>
   );
 }

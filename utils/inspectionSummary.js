@@ -1,10 +1,24 @@
 /** The wording of Inspection Detail. A graph is {inspection, permit, project, agency}. */
 import { getCutoffNotice } from "./agencyCalendar";
-import { formatDateTime, formatDeadline, formatRelativeDate, getLocalDate } from "./dates";
+import {
+  formatDateTime,
+  formatDeadline,
+  formatInlineDate,
+  formatRelativeDate,
+  getLocalDate,
+} from "./dates";
 import { getRefusalMessage } from "./errorMessages";
 import { isOverdue } from "./inspectionGroups";
 import { getArrivalLabel, getInspectionDate, getTimeLabel } from "./inspectionSchedule";
-import { getStatusDisplay, isRefused, isUnsent } from "./inspectionStatus";
+import { getStatusDisplay, isOpen, isRefused, isUnsent } from "./inspectionStatus";
+
+const OVERDUE_DISPLAY = { label: "No result yet", icon: "time", tone: "warning" };
+const ACTION_NAMES = {
+  cancel: "Cancelling",
+  reschedule: "Rescheduling",
+  "reschedule or cancel": "Cancelling or rescheduling",
+};
+const DATE_PREFIXES = { draft: "Asked for", requested: "Asked for", cancelled: "Was set for" };
 
 const joinParts = (parts) => parts.filter(Boolean).join(" · ");
 
@@ -17,9 +31,16 @@ function getSubtitle({ inspection, agency }, today) {
   const date = getInspectionDate(inspection, agency);
   if (!date) return "No date yet";
 
-  const prefix = { draft: "Asked for: ", requested: "Asked for: ", cancelled: "Was: " }[status];
-  const visitText = joinParts([formatRelativeDate(date, today), getTimeLabel(inspection, agency)]);
-  return `${prefix ?? ""}${visitText}`;
+  const prefix = DATE_PREFIXES[status];
+  const dateText = prefix
+    ? `${prefix} ${formatInlineDate(date, today)}`
+    : formatRelativeDate(date, today);
+  return joinParts([dateText, getTimeLabel(inspection, agency)]);
+}
+
+/** True for an overdue inspection with no change on its way to the agency. */
+export function isResultOverdue({ inspection, agency }, now) {
+  return !inspection.pendingAction && isOverdue(inspection, agency, now);
 }
 
 /** Returns the agency's own name for the result, unless it only repeats the label. */
@@ -52,7 +73,7 @@ function listMessages(graph, { now, isOnline }) {
   if (inspection.pendingAction) {
     return [`Waiting for ${agency.name} to confirm the change. The booking stands until they do.`];
   }
-  if (isOverdue(inspection, agency, now)) {
+  if (isResultOverdue(graph, now)) {
     return [`The time has passed and ${agency.name} hasn’t posted a result yet.`];
   }
   if (inspection.status === "requested") return [`Waiting for ${agency.name} to confirm a date.`];
@@ -60,12 +81,13 @@ function listMessages(graph, { now, isOnline }) {
   return [arrivalLabel && `Arriving ${arrivalLabel} (agency estimate)`, inspection.resultComments];
 }
 
-/** Returns {label, icon, tone, subtitle, messages, footnote} for the status card. */
+/** Returns {label, icon, tone, subtitle, isOpen, messages, footnote} for the status card. */
 export function getStatusSummary(graph, { now, isOnline }) {
   const { inspection, agency } = graph;
   return {
-    ...getStatusDisplay(inspection),
+    ...(isResultOverdue(graph, now) ? OVERDUE_DISPLAY : getStatusDisplay(inspection)),
     subtitle: getSubtitle(graph, getLocalDate(now, agency.timezone)),
+    isOpen: isOpen(inspection),
     messages: listMessages(graph, { now, isOnline }).filter(Boolean),
     footnote: inspection.status === "completed" ? getAgencyWording(graph) : null,
   };
@@ -73,12 +95,11 @@ export function getStatusSummary(graph, { now, isOnline }) {
 
 /**
  * Returns the sentence for an availability of getCancelAvailability or getRescheduleAvailability,
- * or null when it is inapplicable. action is "cancel" or "reschedule"; while both are allowed, it
- * may be "reschedule or cancel".
+ * or null when it is inapplicable. action is a key of ACTION_NAMES.
  */
 export function describeAvailability(action, { state, deadlineAt }, agency) {
   const deadlineText = deadlineAt && formatDeadline(deadlineAt, agency.timezone);
-  const actionName = action === "cancel" ? "Cancelling" : "Rescheduling";
+  const actionName = ACTION_NAMES[action];
   switch (state) {
     case "allowed":
       return deadlineText ? `You can ${action} until ${deadlineText}.` : null;

@@ -28,11 +28,14 @@ export function listTimelineSteps(inspection, { timezone }, today) {
     // An event that the agency dated without a time is stored at midnight.
     const hasTime =
       time !== "12:00 AM" && (entry.event !== "completed" || inspection.hasCompletedTime);
+    const dateText = entry.scheduledAt && formatDay(entry.scheduledAt);
+    // A bare "Scheduled" beside the event's own time would read as the time of the visit.
+    const isDateInLabel = dateText && entry.event === "scheduled";
     return {
-      label,
+      label: isDateInLabel ? `${label} for ${dateText}` : label,
       tone,
       timeLabel: hasTime ? `${formatDay(entry.at)}, ${time}` : formatDay(entry.at),
-      detail: entry.scheduledAt ? `For ${formatDay(entry.scheduledAt)}` : null,
+      detail: dateText && !isDateInLabel ? `For ${dateText}` : null,
     };
   });
 }

@@ -7,7 +7,7 @@ import { getTypeErrorCode, validateRequest } from "./requestValidation";
 
 const BLOCKERS = {
   permitId: "Choose a permit that can be booked",
-  type: "Choose an inspection that can be requested",
+  type: "Choose one or more inspection types",
   preferredDate: "Choose an open day",
   siteContactName: "Add the on-site contact",
   siteContactPhone: "Add a valid contact phone",
@@ -104,9 +104,10 @@ export function checkRequestForm(id, { types, ...values }, context) {
     notes: getTextError("notes"),
   };
   const blockingField = Object.keys(BLOCKERS).find((field) => errorCodes[field] ?? errors[field]);
+  const invalidTypes = types.filter((type) => getTypeErrorCode({ id, type }, context));
   const blocker =
-    errorCodes[blockingField] === "required" && blockingField === "type"
-      ? "Choose one or more inspection types"
+    blockingField === "type" && invalidTypes.length > 0
+      ? `Deselect ${invalidTypes.join(", ")} to continue`
       : BLOCKERS[blockingField];
   return { errors, blocker: blocker ?? null };
 }

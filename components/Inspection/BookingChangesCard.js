@@ -16,14 +16,17 @@ export default function BookingChangesCard({
   if (cancel.state === "inapplicable") return null;
 
   const isRestricted = isChangeRestricted(availability);
-  const sentences =
-    !isRestricted && cancel.deadlineAt === reschedule.deadlineAt
+  const deadlineSentences =
+    cancel.state === reschedule.state && cancel.deadlineAt === reschedule.deadlineAt
       ? [describeAvailability("reschedule or cancel", cancel, agency)]
       : [
           describeAvailability("reschedule", reschedule, agency),
           describeAvailability("cancel", cancel, agency),
-          isRestricted && `Call ${agency.name} if you need a change.`,
         ];
+  const sentences = [
+    ...deadlineSentences,
+    isRestricted && `Call ${agency.name} if you need a change.`,
+  ];
 
   return (
     <Card title="Change of plans">

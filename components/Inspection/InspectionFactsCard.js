@@ -1,8 +1,19 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../styles";
 import AppText from "../ui/AppText";
-import ButtonRow from "../ui/ButtonRow";
 import Card from "../ui/Card";
-import Divider from "../ui/Divider";
+import CardLinkRow from "../ui/CardLinkRow";
 import LabelValueRow from "../ui/LabelValueRow";
+import Touchable from "../ui/Touchable";
+
+function RecordLink({ label, icon, onPress }) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.link}>
+      <CardLinkRow icon={icon}>{label}</CardLinkRow>
+    </Touchable>
+  );
+}
 
 /** Who and where of an inspection, with links to its project and permit. */
 export default function InspectionFactsCard({ graph, onOpenProject, onOpenPermit }) {
@@ -32,13 +43,15 @@ export default function InspectionFactsCard({ graph, onOpenProject, onOpenPermit
           </AppText>
         </>
       ) : null}
-      <Divider />
-      <ButtonRow
-        buttons={[
-          { label: "Open project", variant: "link", onPress: onOpenProject },
-          { label: "Permit history", variant: "link", onPress: onOpenPermit },
-        ]}
-      />
+      <View style={styles.links}>
+        <RecordLink label="Open project" icon="business-outline" onPress={onOpenProject} />
+        <RecordLink label="Permit history" icon="document-text-outline" onPress={onOpenPermit} />
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { marginTop: SPACING.xs, marginBottom: -SPACING.md },
+  link: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -5,6 +5,7 @@ import Notice from "../ui/Notice";
 const MAIN_BUTTONS = {
   edit: { label: "Edit request", icon: "create-outline" },
   reschedule: { label: "Reschedule", icon: "calendar-outline" },
+  call: { label: "Call agency", icon: "call-outline" },
   reinspect: { label: "Request re-inspection", icon: "refresh" },
   rebook: { label: "Request again", icon: "refresh" },
 };

@@ -7,6 +7,7 @@ import ButtonRow from "../ui/ButtonRow";
 export default function InspectionShortcuts({
   graph,
   canCall,
+  isOverdue,
   onCall,
   onAddToCalendar,
   onDiscard,
@@ -29,11 +30,12 @@ export default function InspectionShortcuts({
           icon: "navigate-outline",
           onPress: () => openDirections(project),
         },
-        isScheduled(inspection) && {
-          label: "Add to calendar",
-          icon: "calendar-number-outline",
-          onPress: onAddToCalendar,
-        },
+        isScheduled(inspection) &&
+          !isOverdue && {
+            label: "Add to calendar",
+            icon: "calendar-number-outline",
+            onPress: onAddToCalendar,
+          },
         isEditable(inspection) && {
           label: "Discard request",
           icon: "trash-outline",

@@ -8,7 +8,7 @@ import Icon from "../ui/Icon";
 
 /** Headline card of an inspection. summary comes from getStatusSummary. */
 export default function StatusCard({ summary }) {
-  const { label, icon, tone, subtitle, messages, footnote } = summary;
+  const { label, icon, tone, subtitle, isOpen, messages, footnote } = summary;
   const { tones } = useTheme();
   const hasLargeText = useHasLargeText();
   const isNeutral = tone === "neutral";
@@ -21,7 +21,10 @@ export default function StatusCard({ summary }) {
           <AppText variant="title" color={isNeutral ? "text" : tone} role="heading">
             {label}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant={isOpen ? "heading" : "caption"}
+            color={isOpen ? "text" : "textSecondary"}
+          >
             {subtitle}
           </AppText>
         </View>

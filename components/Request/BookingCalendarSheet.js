@@ -41,7 +41,7 @@ export default function BookingCalendarSheet({ calendar, days, value, onSelect, 
         <Notice
           isFixed
           tone={errorMessage ? "danger" : "primary"}
-          message={errorMessage ?? "Shaded days are open."}
+          message={errorMessage ?? "Outlined days are open."}
         />
       }
     >

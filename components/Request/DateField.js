@@ -9,16 +9,26 @@ import FieldLink from "./FieldLink";
 
 const AVAILABILITY_HINTS = {
   loading: "Checking open dates with the agency…",
-  unchecked: "Open dates couldn’t be checked just now. The agency confirms yours when it’s sent.",
+  unchecked: "Open dates couldn’t be checked and may have changed.",
 };
 
 /**
  * Date strip with a month view, the reason that value cannot be booked, and the booking cutoff.
  * calendar is {agency, now, availableDates} and availabilityStatus comes from useAvailableDates.
+ * currentDate is that of the booking being moved, if any.
  */
-export default function DateField({ label, calendar, availabilityStatus, value, onChange }) {
+export default function DateField({
+  label,
+  calendar,
+  availabilityStatus,
+  currentDate,
+  value,
+  onChange,
+}) {
   const [isMonthOpen, setIsMonthOpen] = useState(false);
-  const days = listBookingDays(calendar);
+  const days = listBookingDays(calendar).map((day) =>
+    day.date === currentDate ? { ...day, label: "Current" } : day,
+  );
   const earliestDate = days.find((day) => !day.errorCode)?.date;
   const errorMessage = value ? getDateErrorMessage(value, calendar) : null;
   const isCutoffNear = Boolean(earliestDate) && (!value || value === earliestDate);

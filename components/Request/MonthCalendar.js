@@ -60,7 +60,12 @@ export default function MonthCalendar({ initialDate, minDate, maxDate, getDaySta
           isDisabled={Boolean(minDate) && month <= getMonth(minDate)}
           onPress={() => setMonth(getMonth(month, -1))}
         />
-        <AppText variant="heading" role="heading" style={styles.title}>
+        <AppText
+          variant="heading"
+          role="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {formatDateAs(month, "MMMM YYYY")}
         </AppText>
         <IconButton
@@ -104,14 +109,14 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   row: { flexDirection: "row", alignItems: "center" },
   title: { flex: 1, textAlign: "center" },
   weekday: { flex: 1, paddingVertical: spacing.xs, textAlign: "center" },
-  cell: { flex: 1, padding: 1 },
+  cell: { flex: 1, padding: 2 },
   day: {
     alignItems: "center",
     justifyContent: "center",
-    minHeight: 48,
+    minHeight: 46,
     borderRadius: radius.input,
   },
   caption: { position: "absolute", bottom: 0 },
-  highlighted: { backgroundColor: colors.primaryTint },
-  selected: { backgroundColor: colors.primaryFill },
+  highlighted: { borderWidth: 1, borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  selected: { borderWidth: 0, backgroundColor: colors.primaryFill },
 }));

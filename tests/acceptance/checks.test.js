@@ -129,7 +129,7 @@ test("check 6: Cancel is hidden inside the cancel cutoff", async () => {
 
   await openUpcomingInspection(/^Framing, Scheduled/);
 
-  expect(await screen.findByText(/^Cancelling closed/)).toBeVisible();
+  expect(await screen.findByText(/^Cancelling (or rescheduling )?closed/)).toBeVisible();
   expect(queryButton(/^Cancel/)).not.toBeOnTheScreen();
 
   await openUpcomingInspection(/^Insulation, Scheduled/);

@@ -48,7 +48,9 @@ describe("a booking", () => {
 
     expect(queryButton("Reschedule")).toBeNull();
     expect(queryButton("Cancel inspection")).toBeNull();
-    expect(screen.getByText("Cancelling closed Thu, Mar 5, 8:00 AM PST.")).toBeVisible();
+    expect(
+      screen.getByText("Cancelling or rescheduling closed Thu, Mar 5, 8:00 AM PST."),
+    ).toBeVisible();
     expect(services.linking.openURL).toHaveBeenCalledWith("tel:5550100100");
   });
 
@@ -56,6 +58,9 @@ describe("a booking", () => {
     await openDetail(buildScheduled(), { now: "2026-03-06T13:00:00-08:00" });
 
     expect(screen.getByText(/hasn’t posted a result yet/)).toBeVisible();
+    expect(screen.getByRole("heading", { name: "No result yet" })).toBeVisible();
+    expect(getButton("Call agency")).toBeVisible();
+    expect(queryButton("Add to calendar")).toBeNull();
   });
 
   test("is added to the calendar", async () => {

@@ -80,7 +80,7 @@ test("several types go in one request, each with its own outcome", async () => {
   await press("checkbox", "Final");
   await press("radio", "Wed, Mar 4, Open");
 
-  await press("button", "Request 2 for Wed, Mar 4");
+  await press("button", "Request both for Wed, Mar 4");
 
   expect(await screen.findByRole("heading", { name: "Requested" })).toBeVisible();
   expect(
@@ -134,7 +134,7 @@ describe("offline", () => {
     await press("radio", "Fri, Mar 6, Open");
     await press("button", "Request for Fri, Mar 6");
 
-    expect(await screen.findByText("Asked for: Fri, Mar 6 · Any time")).toBeVisible();
+    expect(await screen.findByText("Asked for Fri, Mar 6 · Any time")).toBeVisible();
     expect(app.select(selectOutboxItems)).toHaveLength(1);
     expect(app.services.confirmAction).not.toHaveBeenCalled();
   });

@@ -26,7 +26,7 @@ test("a new date returns the inspection to requested", async () => {
 
   await press("button", "Move to Mon, Mar 9");
 
-  expect(await screen.findByText("Asked for: Mon, Mar 9 · PM")).toBeVisible();
+  expect(await screen.findByText("Asked for Mon, Mar 9 · PM")).toBeVisible();
   expect(server.getRequests(RESCHEDULE_ROUTE)).toHaveLength(1);
 });
 
@@ -69,15 +69,9 @@ test("a refusal shows the agency's words and leaves the booking", async () => {
 });
 
 test.each([
-  ["the current date", { handlers: {} }, "Fri, Mar 6, Open", "Choose a different day or time"],
+  ["the current date", { handlers: {} }, "Fri, Mar 6, Current", "Choose a different day or time"],
   ["a closed day", { handlers: {} }, "Sat, Mar 7, Closed", "Choose an open day"],
   ["being offline", {}, "Mon, Mar 9, Open", /Rescheduling needs a connection/],
-  [
-    "a passed cutoff",
-    { now: "2026-03-05T09:00:00-08:00" },
-    "Mon, Mar 9, Open",
-    /Rescheduling closed Thu/,
-  ],
 ])("%s disables submit with the reason", async (_, options, dayName, expectedReason) => {
   await openForm(options);
 
@@ -85,4 +79,14 @@ test.each([
 
   expect(getButton(/^Move to/)).toBeDisabled();
   expect(screen.getByText(expectedReason)).toBeVisible();
+});
+
+test("a passed cutoff replaces the form with the reason and Call", async () => {
+  const { services } = await openForm({ now: "2026-03-05T09:00:00-08:00" });
+
+  await press("button", "Call agency");
+
+  expect(screen.getByText(/Rescheduling closed Thu/)).toBeVisible();
+  expect(screen.queryByRole("radio")).toBeNull();
+  expect(services.linking.openURL).toHaveBeenCalledWith("tel:5550100100");
 });

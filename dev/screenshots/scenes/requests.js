@@ -18,10 +18,10 @@ function withFilledForm(runSteps) {
   });
 }
 
-function openReschedule(type) {
+function openReschedule(type, waitUntilReady) {
   return asSam(async (app) => {
     await app.openInspection({ type, status: "scheduled" }, "/reschedule");
-    await waitForOpenDates(app);
+    await waitUntilReady(app);
   });
 }
 
@@ -49,6 +49,8 @@ module.exports = {
     await app.tap("Request re-inspection");
   }),
 
-  reschedule: openReschedule("Insulation"),
-  "reschedule-past-cutoff": openReschedule("Rough plumbing"),
+  reschedule: openReschedule("Insulation", waitForOpenDates),
+  "reschedule-past-cutoff": openReschedule("Rough plumbing", (app) =>
+    app.waitForText("Rescheduling closed"),
+  ),
 };
