@@ -82,7 +82,7 @@ export default function ProjectDetailScreen({ navigation, route }) {
       subtitle={`${agency.name} · ${PROJECT_STATUS_LABELS[project.status]}`}
       action={
         <IconButton
-          icon="create-outline"
+          icon="pencil"
           label="Edit nickname"
           onPress={() => setIsEditingNickname(true)}
         />

@@ -11,7 +11,10 @@ const MIN_REGULAR_WIDTH = 360;
 /** Tabs of a pager; sections are `{ key, label, unreadCount? }`. It scrolls if they do not fit. */
 export default function SectionBar({ sections, selectedIndex, onSelect }) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  // Enlarged labels scroll in any case, so they get room between them.
+  const isEnlarged = fontScale > 1;
+  const isCompact = !isEnlarged && width < MIN_REGULAR_WIDTH;
   const scrollViewRef = useRef(null);
   const isInSecondHalf = selectedIndex > sections.length / 2;
 
@@ -32,7 +35,11 @@ export default function SectionBar({ sections, selectedIndex, onSelect }) {
       bounces={false}
       onLayout={revealSelection}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={[styles.bar, isCompact && styles.compactBar]}
+      contentContainerStyle={[
+        styles.bar,
+        isCompact && styles.compactBar,
+        isEnlarged && styles.enlargedBar,
+      ]}
     >
       {sections.map(({ key, label, unreadCount }, index) => {
         const isSelected = index === selectedIndex;
@@ -65,6 +72,7 @@ export default function SectionBar({ sections, selectedIndex, onSelect }) {
 const useStyles = createThemedStyles(({ colors, radius }) => ({
   bar: { flexGrow: 1, justifyContent: "space-between", paddingHorizontal: 13 },
   compactBar: { paddingHorizontal: 4 },
+  enlargedBar: { columnGap: 10 },
   tab: { justifyContent: "center", paddingHorizontal: 3 },
   indicator: {
     position: "absolute",

@@ -107,7 +107,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.input,
   },
-  fullWidth: { paddingHorizontal: SPACING.lg, borderWidth: 0, borderRadius: 0 },
+  fullWidth: {
+    paddingHorizontal: SPACING.lg,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderRadius: 0,
+  },
   body: {
     flexGrow: 1,
     flexBasis: MIN_CONTENT_WIDTH,
