@@ -17,7 +17,7 @@ from app.errors import register_error_handlers
 from app.extensions import compress, db, mail, migrate, socketio
 from app.locks import LOCK_BIND_KEY
 from app.logs import init_logging
-from app.rate_limits import add_retry_after_header, limiter
+from app.rate_limits import add_retry_after_header, identify_client, limiter
 from app.registry import BLUEPRINTS, COMMAND_GROUPS, WRITE_HANDLERS
 
 REDIS_TIMEOUT_SECONDS = 1
@@ -79,6 +79,7 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
         },
         RATELIMIT_KEY_PREFIX=settings.redis_key_prefix,
     )
+    app.before_request(identify_client)
     limiter.init_app(app)
     app.after_request(add_retry_after_header)
 

@@ -2,7 +2,7 @@
 
 import time
 
-from flask import Response
+from flask import Response, g
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from flask_login import current_user
@@ -10,8 +10,14 @@ from flask_login import current_user
 from app.config import get_settings
 
 
+def identify_client() -> None:
+    """Run before the limiter, which would take a database error for an outage of Redis."""
+    g.client_key = str(current_user.id) if current_user.is_authenticated else get_remote_address()
+
+
 def get_client_key() -> str:
-    return str(current_user.id) if current_user.is_authenticated else get_remote_address()
+    client_key: str = g.client_key
+    return client_key
 
 
 limiter = Limiter(
