@@ -18,6 +18,11 @@ from app.extensions import db
 LOCK_BIND_KEY = "locks"
 DEFAULT_TIMEOUT_SECONDS = 10.0
 
+ACQUIRE_LOCK = text("""
+    SELECT pg_advisory_xact_lock(hashtextextended(:name, 0))
+    FROM set_config('lock_timeout', :timeout, true)
+""")
+
 
 class LockTimeoutError(ApiError):
     def __init__(self, name: str) -> None:
@@ -29,9 +34,8 @@ def hold_lock(name: str, timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS) -> It
     """Hold the lock called name, or raise LockTimeoutError after timeout_seconds."""
     timeout_milliseconds = max(1, round(timeout_seconds * 1000))
     with db.engines[LOCK_BIND_KEY].begin() as connection:
-        connection.execute(select(func.set_config("lock_timeout", str(timeout_milliseconds), True)))
         try:
-            connection.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+            connection.execute(ACQUIRE_LOCK, {"name": name, "timeout": str(timeout_milliseconds)})
         except OperationalError as error:
             if isinstance(error.orig, LockNotAvailable):
                 raise LockTimeoutError(name) from None

@@ -59,9 +59,9 @@ def enqueue_delivery(write: AgencyWrite) -> None:
     enqueue_after_commit(deliver_permit_writes, str(write.permit_id))
 
 
-def deliver_and_wait(write: AgencyWrite) -> None:
-    """Deliver the committed write now. It may still be open when the bounded wait ends."""
-    deliver_writes = partial(deliver_permit_writes.run, str(write.permit_id))
+def deliver_and_wait(permit_id: UUID) -> None:
+    """Deliver the permit's committed writes now. They may be open when the bounded wait ends."""
+    deliver_writes = partial(deliver_permit_writes.run, str(permit_id))
     # Ending the transaction frees its connection for the wait, and expires the loaded rows.
     commit()
     run_with_timeout(deliver_writes, get_settings().agency_write_wait_seconds)

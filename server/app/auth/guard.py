@@ -5,7 +5,7 @@ from typing import Any, TypeVar
 
 from flask import Flask, Request, current_app, request
 from flask_login import current_user
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from app.api import Blueprint
 from app.auth.tokens import decode_token
@@ -14,6 +14,10 @@ from app.extensions import db, login_manager
 from app.models.user import AuthSession, User
 
 View = TypeVar("View", bound=Callable[..., Any])
+
+SELECT_SESSION_USER = (
+    select(User).join(AuthSession).where(AuthSession.id == bindparam("session_id"))
+)
 
 
 def allow_anonymous(view: View) -> View:
@@ -28,9 +32,7 @@ def find_user_by_access_token(access_token: str) -> User | None:
     claims = decode_token("access", access_token)
     if claims is None:
         return None
-    return db.session.scalar(
-        select(User).join(AuthSession).where(AuthSession.id == claims.session_id)
-    )
+    return db.session.scalar(SELECT_SESSION_USER, {"session_id": claims.session_id})
 
 
 def load_request_user(incoming_request: Request) -> User | None:

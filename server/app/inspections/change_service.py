@@ -53,7 +53,8 @@ def submit_change(
     date_error_code: str | None = None,
 ) -> AgencyWrite:
     """Accept the change and try to deliver it, or return the write that has idempotency_key."""
-    with hold_intake_lock(inspection.permit_id):
+    permit_id = inspection.permit_id
+    with hold_intake_lock(permit_id):
         if write := find_replayed_write(user, idempotency_key, action, inspection.id):
             return write
         get_active_link(user, inspection.permit)
@@ -71,7 +72,7 @@ def submit_change(
             idempotency_key=idempotency_key,
         )
         commit()
-    deliver_and_wait(write)
+    deliver_and_wait(permit_id)
     return write
 
 

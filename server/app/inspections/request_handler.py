@@ -38,13 +38,12 @@ class RequestHandler(InspectionWriteHandler[AgencyInspection]):
     def send(
         self, client: AccelaClient, write: AgencyWrite, listing: Listing[AgencyInspection]
     ) -> AgencyInspection:
+        inspections = list_permit_inspections(write.permit_id)
         subject = get_subject(write)
         booking = build_write_booking(write, subject.notes)
         placeholder_ids = (
             item.external_id
-            for item in list_untracked_items(
-                listing.items, list_permit_inspections(write.permit_id)
-            )
+            for item in list_untracked_items(listing.items, inspections)
             if item.status == "placeholder" and item.type_name == subject.type
         )
         return client.schedule_inspection(booking, next(placeholder_ids, None))
@@ -62,8 +61,8 @@ class RequestHandler(InspectionWriteHandler[AgencyInspection]):
 
     def complete(self, write: AgencyWrite, result: AgencyInspection) -> None:
         subject = get_subject(write)
-        mark_requested(subject, result)
         append_event(subject, "requested")
+        mark_requested(subject, result)
         request_poll(write.permit, CONFIRMATION_POLL_DELAY_SECONDS)
 
     def refuse(self, write: AgencyWrite) -> None:

@@ -16,7 +16,7 @@ from app.inspections.request_rules import InspectionRequest, get_request_errors
 from app.models.inspection import Inspection
 from app.models.project import Permit
 from app.models.user import User
-from app.projects.access import get_accessible_permit, get_active_link
+from app.projects.access import get_accessible_permit
 from app.transactions import commit
 
 
@@ -25,7 +25,6 @@ def submit_request(user: User, request: InspectionRequest, idempotency_key: str)
     if is_already_accepted(user, request, idempotency_key):
         return
     permit = get_accessible_permit(user, request.permit_id)
-    get_active_link(user, permit)
     available_dates = fetch_dates_with_timeout(user, permit, request.type)
 
     with hold_intake_lock(request.permit_id):
@@ -33,7 +32,7 @@ def submit_request(user: User, request: InspectionRequest, idempotency_key: str)
             return
         validate_request(request, permit, available_dates)
         save_pending_request(user, request)
-        write = create_write(
+        create_write(
             user,
             permit,
             "request",
@@ -44,7 +43,7 @@ def submit_request(user: User, request: InspectionRequest, idempotency_key: str)
             idempotency_key=idempotency_key,
         )
         commit()
-    deliver_and_wait(write)
+    deliver_and_wait(request.permit_id)
 
 
 def is_already_accepted(user: User, request: InspectionRequest, idempotency_key: str) -> bool:

@@ -1,9 +1,10 @@
 """Creates threads ahead of their first message, so that a phone can write that one offline."""
 
 from collections.abc import Iterable
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, case, func, or_, select
+from sqlalchemy import ARRAY, Executable, Uuid, and_, any_, bindparam, case, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -12,18 +13,12 @@ from app.locks import acquire_transaction_locks
 from app.models.agency import Agency
 from app.models.message import Thread
 from app.models.project import Contact, Permit, PermitAccess, PermitContact
-from app.sql import match_any
 from app.sync.tracking import record_changes
 
 
-def ensure_threads(project_ids: Iterable[UUID]) -> None:
-    """Create the missing threads of project_ids. Call it last before commit()."""
-    project_ids = set(project_ids)
-    if not project_ids:
-        return
-    # Of two users who join at once, the second must see the first.
-    acquire_transaction_locks(f"threads:{project_id}" for project_id in project_ids)
-
+@cache
+def get_insert_statement() -> Executable:
+    """Cached, because building the statement takes longer than running it."""
     own, other = aliased(Contact), aliased(Contact)
     is_inspector = other.role == "inspector"
     pairs = (
@@ -41,7 +36,7 @@ def ensure_threads(project_ids: Iterable[UUID]) -> None:
         .join(PermitContact, PermitContact.permit_id == Permit.id)
         .join(other, other.id == PermitContact.contact_id)
         .where(
-            match_any(Permit.project_id, project_ids),
+            Permit.project_id == any_(bindparam("project_ids", type_=ARRAY(Uuid))),
             or_(
                 and_(is_inspector, Agency.is_messaging_enabled),
                 and_(other.user_id != own.user_id, own.id < other.id),
@@ -49,10 +44,23 @@ def ensure_threads(project_ids: Iterable[UUID]) -> None:
         )
         .subquery()
     )
-    statement = (
+    return (
         insert(Thread)
         .from_select(["id", *pairs.c.keys()], select(func.gen_random_uuid(), pairs))
         .on_conflict_do_nothing()
         .returning(Thread.id)
+        # Otherwise the ORM takes the parameters for rows to insert.
+        .execution_options(dml_strategy="raw")
     )
-    record_changes(Thread, db.session.scalars(statement))
+
+
+def ensure_threads(project_ids: Iterable[UUID]) -> None:
+    """Create the missing threads of project_ids. Call it last before commit()."""
+    project_ids = set(project_ids)
+    if not project_ids:
+        return
+    # Of two users who join at once, the second must see the first.
+    acquire_transaction_locks(f"threads:{project_id}" for project_id in project_ids)
+
+    thread_ids = db.session.scalars(get_insert_statement(), {"project_ids": list(project_ids)})
+    record_changes(Thread, thread_ids)

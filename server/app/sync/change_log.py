@@ -6,11 +6,10 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, text
-from sqlalchemy.dialects.postgresql import insert
 
 from app.extensions import db
 from app.models.project import Contact, Permit, Project
-from app.models.sync import SyncChange, SyncCounter
+from app.models.sync import SyncChange
 from app.sql import match_any
 from app.sync.collection import Collection
 from app.sync.entities import COLLECTIONS, PROJECT_COLLECTIONS
@@ -19,10 +18,17 @@ from app.sync.tracking import PendingChanges, get_pending_changes
 
 ACCESS_LOCK_ID = 1
 
-UPSERT_ENTRIES = text("""
+# Numbers the entries under the lock on the user's counter, which lasts until the commit.
+APPEND_ENTRIES = text("""
+    WITH counter AS (
+        INSERT INTO sync_counters (user_id, last_sequence) VALUES (:user_id, :entry_count)
+        ON CONFLICT (user_id) DO UPDATE SET
+            last_sequence = sync_counters.last_sequence + excluded.last_sequence
+        RETURNING last_sequence - :entry_count AS base_sequence
+    )
     INSERT INTO sync_changes (user_id, collection, entity_id, project_id, is_removed, sequence)
-    SELECT :user_id, collection, entity_id, project_id, is_removed, :base_sequence + position
-    FROM unnest(
+    SELECT :user_id, collection, entity_id, project_id, is_removed, base_sequence + position
+    FROM counter, unnest(
         CAST(:collections AS text[]), CAST(:entity_ids AS text[]),
         CAST(:project_ids AS uuid[]), CAST(:removal_flags AS boolean[])
     ) WITH ORDINALITY AS entry (collection, entity_id, project_id, is_removed, position)
@@ -139,21 +145,11 @@ def find_entries(collection: Collection, scope: Scope, is_changed: bool) -> Iter
 
 
 def append_entries(user_id: UUID, entries: list[Entry]) -> None:
-    """Number entries under the lock on the user's counter, which lasts until the commit."""
-    last_sequence = db.session.execute(
-        insert(SyncCounter)
-        .values(user_id=user_id, last_sequence=len(entries))
-        .on_conflict_do_update(
-            index_elements=[SyncCounter.user_id],
-            set_={"last_sequence": SyncCounter.last_sequence + len(entries)},
-        )
-        .returning(SyncCounter.last_sequence)
-    ).scalar_one()
     db.session.execute(
-        UPSERT_ENTRIES,
+        APPEND_ENTRIES,
         {
             "user_id": user_id,
-            "base_sequence": last_sequence - len(entries),
+            "entry_count": len(entries),
             "collections": [entry.collection for entry in entries],
             "entity_ids": [entry.entity_id for entry in entries],
             "project_ids": [entry.project_id for entry in entries],

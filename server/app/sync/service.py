@@ -1,9 +1,10 @@
 """Reads a page of a user's change log."""
 
 import re
+from functools import cache
 from typing import Any
 
-from sqlalchemy import delete, func, select, text
+from sqlalchemy import Executable, bindparam, delete, func, select, text
 
 from app.extensions import db
 from app.models.agency import AgencyLink
@@ -12,6 +13,7 @@ from app.models.sync import SyncChange
 from app.models.user import User
 from app.sql import match_any
 from app.sync.change_log import lock_change_log
+from app.sync.collection import VIEWER_ID
 from app.sync.entities import COLLECTIONS
 from app.sync.serialization import serialize_entities
 from app.sync.tracking import record_access_changes
@@ -66,22 +68,27 @@ def get_sync_page(user: User, cursor: str | None) -> dict[str, Any]:
     }
 
 
-def list_change_groups(user: User, after_sequence: int) -> list[Any]:
-    """Return a page of the log as rows of (collection, is_removed, entity_ids, last_sequence)."""
+@cache
+def get_change_groups_statement() -> Executable:
     page = (
         select(SyncChange)
-        .where(SyncChange.user_id == user.id, SyncChange.sequence > after_sequence)
+        .where(SyncChange.user_id == VIEWER_ID, SyncChange.sequence > bindparam("after_sequence"))
         .order_by(SyncChange.sequence)
-        .limit(PAGE_SIZE)
+        .limit(bindparam("page_size"))
         .subquery()
     )
-    statement = select(
+    return select(
         page.c.collection,
         page.c.is_removed,
         func.array_agg(page.c.entity_id).label("entity_ids"),
         func.max(page.c.sequence).label("last_sequence"),
     ).group_by(page.c.collection, page.c.is_removed)
-    return list(db.session.execute(statement))
+
+
+def list_change_groups(user: User, after_sequence: int) -> list[Any]:
+    """Return a page of the log as rows of (collection, is_removed, entity_ids, last_sequence)."""
+    parameters = {VIEWER_ID.key: user.id, "after_sequence": after_sequence, "page_size": PAGE_SIZE}
+    return list(db.session.execute(get_change_groups_statement(), parameters))
 
 
 def resend_link_entities(link: AgencyLink) -> None:
