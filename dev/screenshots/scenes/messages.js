@@ -76,7 +76,7 @@ module.exports = {
   "thread-offline": async (app) => {
     await withOffline(openInspectorThread)(app);
     await sendMessage(app, "Blocking is in. Booking you for Wednesday.");
-    await app.page.getByText("1 message will send").waitFor();
+    await app.page.getByText("1 message will send").last().waitFor();
   },
   "thread-photo-draft": async (app) => {
     await openInspectorThread(app);
