@@ -126,6 +126,11 @@ export function formatDeadline(instant, timezone) {
   return formatDateTime(isMidnight ? timestamp - MINUTE_MS : timestamp, timezone);
 }
 
+/** Returns text with a no-break space before each time's AM or PM, so that neither wraps alone. */
+export function preventTimeWrapping(text) {
+  return text.replace(/(\d) ([AP]M)\b/g, "$1\u00A0$2");
+}
+
 /** Returns "9:30–10:30 AM" or "8 AM–12 PM". */
 export function formatTimeRange(startInstant, endInstant, timezone) {
   const [[startTime, startPeriod], [endTime, endPeriod]] = [startInstant, endInstant].map(

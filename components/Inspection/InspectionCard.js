@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { SPACING } from "../../styles";
-import { formatRelativeDate } from "../../utils/dates";
+import { formatRelativeDate, preventTimeWrapping } from "../../utils/dates";
 import { getRefusalMessage } from "../../utils/errorMessages";
 import { getArrivalLabel, getInspectionDate, getTimeLabel } from "../../utils/inspectionSchedule";
 import { getInspectionTitle, getStatusDisplay, isRefused } from "../../utils/inspectionStatus";
@@ -65,12 +65,12 @@ function InspectionCard({ inspection, agency, project, permit, today, onPress })
         </TitleRow>
         {caption ? (
           <AppText variant="caption" color="textSecondary">
-            {caption}
+            {preventTimeWrapping(caption)}
           </AppText>
         ) : null}
         {arrivalText ? (
           <AppText variant="caption" weight="semibold" color="primary">
-            {arrivalText}
+            {preventTimeWrapping(arrivalText)}
           </AppText>
         ) : null}
         {refusalMessage ? (

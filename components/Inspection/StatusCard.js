@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { SPACING, useTheme } from "../../styles";
+import { preventTimeWrapping } from "../../utils/dates";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
@@ -25,7 +26,7 @@ export default function StatusCard({ summary }) {
             variant={isOpen ? "heading" : "caption"}
             color={isOpen ? "text" : "textSecondary"}
           >
-            {subtitle}
+            {preventTimeWrapping(subtitle)}
           </AppText>
         </View>
       </View>

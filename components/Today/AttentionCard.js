@@ -61,7 +61,7 @@ function AttentionCard({ item }) {
     >
       <AppText variant="heading">{title}</AppText>
       <AppText variant="bodySmall">{subtitle}</AppText>
-      <AppText variant="label" color={tone} numberOfLines={4}>
+      <AppText variant="caption" color={tone} numberOfLines={4}>
         {message}
       </AppText>
     </ActionCard>
