@@ -78,6 +78,7 @@ module.exports = {
     await app.openPermit(BOOKED_ADDRESS, "New single-family home");
     await app.tap(/^Upcoming/, "tab");
   }),
+  "permit-failed": asSam((app) => app.openPermit("418 Alder St", "Addition")),
   "permit-hold": asSam((app) => app.openPermit(HELD_ADDRESS)),
   "permit-expiring": asSam((app) => app.openPermit("64 Sagebrush Way")),
   "permit-not-issued": asSam((app) => app.openPermit(UNISSUED_ADDRESS)),
