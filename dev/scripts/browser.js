@@ -13,6 +13,8 @@ const VIEWPORTS = { regular: { width: 390, height: 844 }, small: { width: 320, h
 // The first load waits for Metro to bundle the app.
 const LOAD_TIMEOUT_MS = 300_000;
 const SWIPE_STEP_COUNT = 10;
+// Chromium starts no fling from a finger that has rested this long.
+const SWIPE_REST_MS = 150;
 
 function findChromium() {
   const candidatePaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
@@ -81,6 +83,8 @@ async function swipeScreen(page, start, end) {
       start[axis] + ((end[axis] - start[axis]) * step) / SWIPE_STEP_COUNT;
     await sendTouch("touchMove", [{ x: interpolate("x"), y: interpolate("y") }]);
   }
+  // The speed of the moves above varies with the machine's load, and so would a fling's distance.
+  await page.waitForTimeout(SWIPE_REST_MS);
   await sendTouch("touchEnd", []);
   await session.detach();
 }

@@ -51,9 +51,14 @@ export default function FakePagerView({
         onScroll={handleScroll}
       >
         {Children.map(children, (page) => (
-          <View style={{ width, height }}>{page}</View>
+          <View style={[styles.page, { width, height }]}>{page}</View>
         ))}
       </ScrollView>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // As on a phone, a swipe moves one page however fast it is.
+  page: { scrollSnapAlign: "start", scrollSnapStop: "always" },
+});
